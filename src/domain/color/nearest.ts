@@ -1,0 +1,115 @@
+import { deltaE00, getLightnessScale } from './deltaE00';
+import { getChroma, type Lab } from './lab';
+
+interface Keyed {
+  readonly key: string;
+}
+
+interface IndexEntry<Item> extends Lab {
+  readonly chroma: number;
+  readonly item: Item;
+}
+
+/** Entries in ascending order of lightness. */
+export type ColorIndex<Item> = readonly IndexEntry<Item>[];
+
+export interface ColorMatch<Item> {
+  readonly item: Item;
+  readonly distance: number;
+}
+
+export interface NearestOptions<Item> {
+  readonly limit: number;
+  /** Exclusive upper bound on the distance. */
+  readonly maxDistance?: number;
+  readonly isEligible?: (item: Item) => boolean;
+}
+
+// Constants of the lower bound on ΔE00. docs/performance.md derives them.
+const MAX_CHROMA_GAIN = 6.5;
+const MIN_ROTATION_FACTOR = 0.133;
+const MIN_ROTATION_FACTOR_WITHOUT_BLUE = 0.999;
+const ROUNDING_TOLERANCE = 1e-9;
+
+export function createColorIndex<Item extends Keyed>(
+  items: Iterable<Item>,
+  getLab: (item: Item) => Lab,
+): ColorIndex<Item> {
+  const entries = Array.from(items, (item) => {
+    const lab = getLab(item);
+    return { l: lab.l, a: lab.a, b: lab.b, chroma: getChroma(lab), item };
+  });
+  return entries.sort((x, y) => x.l - y.l);
+}
+
+/** Returns the position of the first entry whose lightness is at least `lightness`. */
+function findLightnessPosition<Item>(index: ColorIndex<Item>, lightness: number): number {
+  let low = 0;
+  let high = index.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((index[middle]?.l ?? Infinity) < lightness) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function insertMatch<Item extends Keyed>(
+  matches: ColorMatch<Item>[],
+  match: ColorMatch<Item>,
+): void {
+  const position = matches.findIndex(
+    (other) =>
+      match.distance < other.distance ||
+      (match.distance === other.distance && match.item.key < other.item.key),
+  );
+  matches.splice(position === -1 ? matches.length : position, 0, match);
+}
+
+/**
+ * Returns the entries nearest to `target`, exactly as a full sort by ΔE00 and then by key would.
+ * Visits entries outward from the target's lightness, and evaluates the full formula only where a
+ * cheap lower bound cannot exclude the entry.
+ */
+export function findNearest<Item extends Keyed>(
+  index: ColorIndex<Item>,
+  target: Lab,
+  { limit, maxDistance = Infinity, isEligible }: NearestOptions<Item>,
+): ColorMatch<Item>[] {
+  const { l, a, b } = target;
+  const chroma = getChroma(target);
+  const maxLightnessScale = Math.max(getLightnessScale(l / 2), getLightnessScale((l + 100) / 2));
+  const matches: ColorMatch<Item>[] = [];
+  let cutoff = maxDistance;
+  let lighterPosition = findLightnessPosition(index, l);
+  let darkerPosition = lighterPosition - 1;
+
+  for (;;) {
+    const darker = darkerPosition >= 0 ? index[darkerPosition] : undefined;
+    const lighter = index[lighterPosition];
+    const isDarkerNext = darker && (!lighter || l - darker.l < lighter.l - l);
+    const entry = isDarkerNext ? darker : lighter;
+    if (!entry) return matches;
+    if (isDarkerNext) darkerPosition -= 1;
+    else lighterPosition += 1;
+
+    const lightnessBound = (entry.l - l) / maxLightnessScale;
+    const squaredBudget = cutoff * cutoff - lightnessBound * lightnessBound + ROUNDING_TOLERANCE;
+    if (squaredBudget < 0) return matches;
+
+    const deltaA = entry.a - a;
+    const deltaB = entry.b - b;
+    const maxChromaScale = 1 + 0.045 * ((chroma + entry.chroma) / 2 + MAX_CHROMA_GAIN);
+    const factor = b > 0 && entry.b > 0 ? MIN_ROTATION_FACTOR_WITHOUT_BLUE : MIN_ROTATION_FACTOR;
+    const squaredChromaticBound =
+      (factor * (deltaA * deltaA + deltaB * deltaB)) / (maxChromaScale * maxChromaScale);
+    if (squaredChromaticBound > squaredBudget) continue;
+
+    const distance = deltaE00(target, entry);
+    if (distance > cutoff || distance >= maxDistance) continue;
+    if (isEligible && !isEligible(entry.item)) continue;
+    insertMatch(matches, { item: entry.item, distance });
+    if (matches.length > limit) matches.pop();
+    cutoff = matches[limit - 1]?.distance ?? maxDistance;
+  }
+}

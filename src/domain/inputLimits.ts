@@ -1,0 +1,16 @@
+import { InputError } from './parsing';
+
+export const MAX_SKEINS = 9999;
+export const MAX_IMPORT_ROWS = 100_000;
+export const MAX_FILE_MEGABYTES = 64;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+
+/** Maximum lengths of text fields, in UTF-16 code units. */
+export const MAX_TEXT_LENGTHS = { brand: 80, code: 80, name: 200, dyeLot: 80, notes: 10_000 };
+
+/** Throws an `InputError` if `byteCount` exceeds `MAX_FILE_BYTES`. */
+export function assertFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) {
+    throw new InputError(`This file is over ${MAX_FILE_MEGABYTES} MB, the most Skeinery can open.`);
+  }
+}
