@@ -1,0 +1,10 @@
+import { pickLibraryPhoto } from '../src/services/photoPicking';
+import type { PhotoService } from '../src/services/photos';
+
+export function createBrowserPhotos(): PhotoService {
+  return {
+    pickPhoto: pickLibraryPhoto,
+    // In a browser, the picker and the manipulator write no files.
+    deleteTemporaryFiles: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,1 @@
+export const BACKUP_FORMAT_VERSION = 1;
