@@ -3,7 +3,7 @@ import type { PhotoService } from '../src/services/photos';
 
 export function createBrowserPhotos(): PhotoService {
   return {
-    pickPhoto: pickLibraryPhoto,
+    pickPhoto: () => pickLibraryPhoto((uri) => URL.revokeObjectURL(uri)),
     // In a browser, the picker and the manipulator write no files.
     deleteTemporaryFiles: () => Promise.resolve(),
   };

@@ -7,8 +7,10 @@ import {
 import { loadDownscaledPhoto } from './photoDownscaling';
 import type { PhotoPickResult } from './photos';
 
-/** Shows the system's photo picker and loads the chosen photo. The caller deletes its copies. */
-export async function pickLibraryPhoto(): Promise<PhotoPickResult> {
+/** Shows the system's photo picker, loads the chosen photo and passes its URI to `releaseUri`. */
+export async function pickLibraryPhoto(
+  releaseUri: (uri: string) => void,
+): Promise<PhotoPickResult> {
   // The system picker needs no permission, so the status is read but never requested.
   const permission = await getMediaLibraryPermissionsAsync();
   if (permission.status === PermissionStatus.DENIED) return { status: 'denied' };
@@ -17,7 +19,8 @@ export async function pickLibraryPhoto(): Promise<PhotoPickResult> {
     const result = await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 });
     const asset = result.assets?.[0];
     if (!asset) return { status: 'canceled' };
-    return { status: 'picked', photo: await loadDownscaledPhoto(asset.uri) };
+    const photo = await loadDownscaledPhoto(asset.uri).finally(() => releaseUri(asset.uri));
+    return { status: 'picked', photo };
   } catch {
     return { status: 'unreadable' };
   }

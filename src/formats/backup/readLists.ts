@@ -7,6 +7,7 @@ import type {
   ShoppingCheck,
   Thread,
 } from '../../domain/records';
+import { getRemainingSkeins } from '../../domain/stock/counts';
 import { formatNumber } from '../../domain/textFormat';
 import { createIdentity, formatThreadLabel, normalizeText } from '../../domain/threadKey';
 import {
@@ -69,7 +70,7 @@ function findReservationProblem(
   totalReservedSkeins: number,
 ): string | null {
   if (requirement.reservedSkeins === 0) return null;
-  const remainingSkeins = requirement.neededSkeins - requirement.consumedSkeins;
+  const remainingSkeins = getRemainingSkeins(requirement);
   if (requirement.reservedSkeins > remainingSkeins) {
     return `expected at most the ${formatSkeins(remainingSkeins)} still needed`;
   }
