@@ -17,6 +17,8 @@ const BRAND_ALIASES: Readonly<Record<string, readonly string[]>> = {
   Valdani: [],
 };
 
+export const KNOWN_BRANDS: readonly string[] = Object.keys(BRAND_ALIASES);
+
 const BRANDS_BY_SPELLING = new Map(
   Object.entries(BRAND_ALIASES).flatMap(([brand, aliases]) =>
     [brand, ...aliases].map((spelling) => [normalizeText(spelling), brand] as const),
