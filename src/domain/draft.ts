@@ -189,6 +189,13 @@ export function createRecords(lists: RecordLists): Records {
   return draft.records;
 }
 
+export function applyChanges(records: Records, { removed, added }: ChangeSet): Records {
+  const draft = new Draft(records);
+  draft.deleteAll(removed);
+  draft.putAll(added);
+  return draft.records;
+}
+
 export function reverseChanges({ removed, added }: ChangeSet): ChangeSet {
   return { removed: added, added: removed };
 }
