@@ -6,6 +6,7 @@ export type ColumnRole =
   | 'name'
   | 'skeins'
   | 'stitches'
+  | 'strands'
   | 'hex'
   | 'red'
   | 'green'
@@ -22,6 +23,7 @@ export const COLUMN_ROLE_LABELS: Readonly<Record<ColumnRole, string>> = {
   name: 'Name',
   skeins: 'Skeins',
   stitches: 'Stitches',
+  strands: 'Strands',
   hex: 'Hex color',
   red: 'Red',
   green: 'Green',

@@ -1,0 +1,99 @@
+import { findKnownBrand } from '../../../domain/reference/brands';
+import { findReferenceColor } from '../../../domain/reference/referenceColors';
+import { quoteText } from '../rows';
+import { isCodeLike, isSmallNumber, splitKnownBrand } from '../threadCodes';
+import type { QuantityToken, Token } from './tokenizeLine';
+
+/** One code of a list, with the tokens around it that describe it. */
+export interface ListEntry {
+  readonly brand: string;
+  /** Empty if the tokens hold no code. */
+  readonly code: string;
+  readonly tokens: Token[];
+  readonly nameWords: string[];
+  readonly quantities: QuantityToken[];
+  problem: string | null;
+}
+
+export function isInReferenceName({ brand, code }: ListEntry, word: string): boolean {
+  const name = findReferenceColor(brand, code)?.name ?? '';
+  return name.toLowerCase().split(' ').includes(word.toLowerCase());
+}
+
+function isPlainWord(token: Token | undefined): boolean {
+  return token?.kind === 'word' && !isCodeLike(token.text) && !findKnownBrand(token.text);
+}
+
+/** "White" and "Ecru" are codes, except within a name such as "Winter White". */
+function isNameWord(word: string, entry: ListEntry | undefined, nextToken?: Token): boolean {
+  if (!isCodeLike(word)) return true;
+  if (/\d/.test(word) || entry === undefined || entry.tokens.at(-1)?.kind !== 'word') return false;
+  return entry.nameWords.length > 0 || isInReferenceName(entry, word) || isPlainWord(nextToken);
+}
+
+/** In "310 Black 12" and "Page 2", the number after the words may not be a code. */
+function isUnmarkedNumber(word: string, entry: ListEntry, nextToken?: Token): boolean {
+  if (entry.nameWords.length === 0 || entry.tokens.at(-1)?.kind === 'quantity') return false;
+  if (entry.code === '') return true;
+  return /^\d+$/.test(word) && (isSmallNumber(word) || nextToken === undefined);
+}
+
+/** Groups the tokens of one segment by code. Also returns the brand in effect after them. */
+export function groupEntries(
+  tokens: readonly Token[],
+  initialBrand: string,
+): { entries: ListEntry[]; brand: string } {
+  const entries: ListEntry[] = [];
+  const pendingQuantities: QuantityToken[] = [];
+  let brand = initialBrand;
+  let entry: ListEntry | undefined;
+
+  function addEntry(code: string, problem: string | null = null): ListEntry {
+    const quantities = pendingQuantities.splice(0);
+    const newEntry = { brand, code, tokens: [...quantities], nameWords: [], quantities, problem };
+    entries.push(newEntry);
+    return newEntry;
+  }
+
+  // In "310 2x 321 3x" the last quantity shows that each one follows its code.
+  const hasTrailingQuantity = tokens[0]?.kind === 'word' && isPrefixQuantity(tokens.at(-1));
+
+  for (const [index, token] of tokens.entries()) {
+    const nextToken = tokens[index + 1];
+    const namedBrand = findKnownBrand(token.text);
+    if (namedBrand) {
+      brand = namedBrand;
+      if (entry && nextToken === undefined && entry.brand !== brand) {
+        entry.problem = `Write the brand before the code, like “${brand} ${entry.code || 403}”.`;
+      }
+      entry = undefined;
+      continue;
+    }
+    if (token.kind === 'quantity') {
+      if (entry === undefined || (token.target === 'next' && !hasTrailingQuantity)) {
+        pendingQuantities.push(token);
+        entry = undefined;
+        continue;
+      }
+      entry.quantities.push(token);
+    } else if (token.kind === 'ambiguous') {
+      entry = addEntry('', token.reason);
+    } else if (isNameWord(token.text, entry, nextToken)) {
+      entry ??= addEntry('');
+      entry.nameWords.push(token.text);
+    } else if (entry && isUnmarkedNumber(token.text, entry, nextToken)) {
+      entry.problem ??= `${quoteText(token.text)} comes after words, so it may not be a code. Put a comma before a code, or an x before a count.`;
+    } else {
+      const label = splitKnownBrand(token.text);
+      brand = label.brand ?? brand;
+      entry = addEntry(label.code);
+    }
+    entry.tokens.push(token);
+  }
+  if (pendingQuantities.length > 0) addEntry('');
+  return { entries, brand };
+}
+
+function isPrefixQuantity(token: Token | undefined): boolean {
+  return token?.kind === 'quantity' && token.target === 'next';
+}

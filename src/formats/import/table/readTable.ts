@@ -1,0 +1,153 @@
+import { groupBy } from '../../../domain/collections';
+import type { ImportRow } from '../../../domain/import/importRow';
+import { findKnownBrand } from '../../../domain/reference/brands';
+import { unescapeFormula } from '../../formulaEscape';
+import type { ImportSource, ReadOptions, TableColumn } from '../importSource';
+import { findMostCommon, parseStrandCount, readHeading } from '../patternSettings';
+import {
+  createLineOrigin,
+  createSkippedRow,
+  NO_CODE_REASON,
+  NOTE_REASON,
+  shortenText,
+  type RowOrigin,
+} from '../rows';
+import { processInSlices } from '../slices';
+import type { Table } from './detectTable';
+import { findTitleBrand } from './headerRoles';
+import { readThreadCells, type ThreadCells } from './readThreadCells';
+import type { TableRecord } from './splitRecords';
+
+interface IndexedColumn extends TableColumn {
+  readonly index: number;
+}
+
+/** The columns that describe one thread. A sheet may have several blocks side by side. */
+interface Block {
+  readonly titleBrand: string | undefined;
+  readonly columns: readonly IndexedColumn[];
+}
+
+const RECORDS_PER_SLICE = 1000;
+const STOCK_EXPORT_HEADER = 'brand,code,name,hex,owned,reserved,available';
+const TOTAL_PATTERN =
+  /^((grand |sub-?)?totals?|sum)( (skeins|stitches|colou?rs|threads))?[\s:\d.,]*$/i;
+
+function describeColumns(table: Table, { columnRoles }: ReadOptions): TableColumn[] {
+  return table.roles.map((role, index) => {
+    const sampleRecord = table.body.find(({ cells }) => cells[index]);
+    return {
+      title: shortenText(table.header?.[index] || `Column ${index + 1}`),
+      sampleValue: shortenText(unescapeFormula(sampleRecord?.cells[index] ?? '')),
+      role: columnRoles?.[index] ?? role,
+    };
+  });
+}
+
+/** The nth code column goes with the nth column of each other role, or with the only brand. */
+function listBlocks(columns: readonly TableColumn[]): Block[] {
+  const indexedColumns = columns.map((column, index) => ({ ...column, index }));
+  const columnsByRole = groupBy(indexedColumns, ({ role }) => role);
+  columnsByRole.delete('ignore');
+  return (columnsByRole.get('code') ?? []).map(({ title }, blockIndex) => ({
+    titleBrand: findTitleBrand(title),
+    columns: [...columnsByRole]
+      .flatMap(([role, group]) => group[blockIndex] ?? (role === 'brand' ? group[0] : []))
+      .filter(({ sampleValue }) => sampleValue !== ''),
+  }));
+}
+
+function pickCells(record: TableRecord, block: Block): ThreadCells {
+  const cells: ThreadCells = {};
+  for (const { role, index } of block.columns)
+    cells[role] = unescapeFormula(record.cells[index] ?? '');
+  return cells;
+}
+
+function createRecordOrigin({ lineNumber, cells }: TableRecord): RowOrigin {
+  return createLineOrigin(lineNumber, cells.filter(Boolean).join(', '));
+}
+
+function findTableProblem(
+  table: Table,
+  blocks: readonly Block[],
+  options: ReadOptions,
+): string | null {
+  if (blocks.length === 0) return 'No column is set to Code. Choose the one that holds the codes.';
+  return table.isAmountAmbiguous && !options.columnRoles
+    ? 'More than one column could be the count. Choose the one that holds it.'
+    : null;
+}
+
+function findRecordProblem({ cells, isMisaligned }: TableRecord, table: Table): string | null {
+  const [firstCell = '', secondCell] = cells.filter(Boolean);
+  if (TOTAL_PATTERN.test(firstCell)) return 'This is a total, not a thread.';
+  if (/^#\s+\S/.test(firstCell)) return NOTE_REASON;
+  if (secondCell === undefined && findKnownBrand(firstCell))
+    return 'This names the brand of the rows below.';
+  if (table.header?.every((title, index) => title === cells[index]))
+    return 'This repeats the header.';
+  if (isMisaligned) return 'It does not line up with the columns.';
+  if (cells.slice(table.roles.length).some(Boolean)) {
+    return 'It has more cells than the table has columns. Check for a stray separator.';
+  }
+  return null;
+}
+
+function findCommonStrandCount(table: Table, columns: readonly TableColumn[]): number | null {
+  const index = columns.findIndex(({ role }) => role === 'strands');
+  if (index < 0) return null;
+  return findMostCommon(table.body.flatMap(({ cells }) => parseStrandCount(cells[index]) ?? []));
+}
+
+export async function readTable(table: Table, options: ReadOptions): Promise<ImportSource> {
+  const columns = describeColumns(table, options);
+  const blocks = listBlocks(columns);
+  const tableProblem = findTableProblem(table, blocks, options);
+  const commonStrandCount = findCommonStrandCount(table, columns);
+  const isStockExport = table.header?.join() === STOCK_EXPORT_HEADER;
+  const hexIndex = columns.findIndex(({ title }) => title === 'hex');
+  let sectionBrand = options.defaultBrand;
+
+  function updateSectionBrand({ cells }: TableRecord): void {
+    const [firstCell = '', secondCell] = cells.filter(Boolean);
+    if (secondCell === undefined) sectionBrand = findKnownBrand(firstCell) ?? sectionBrand;
+  }
+
+  function readRecord(record: TableRecord): ImportRow[] {
+    updateSectionBrand(record);
+    const origin = createRecordOrigin(record);
+    const isVerbatim =
+      isStockExport &&
+      record.cells.length === columns.length &&
+      record.cells[hexIndex]?.startsWith('#') === true;
+    const problem = tableProblem ?? (isVerbatim ? null : findRecordProblem(record, table));
+    if (problem !== null) return [createSkippedRow(origin, problem)];
+    const recordRows = blocks.flatMap((block) => {
+      const cells = pickCells(record, block);
+      if (!Object.values(cells).some(Boolean)) return [];
+      const defaultBrand = block.titleBrand ?? sectionBrand;
+      return readThreadCells(cells, origin, {
+        purpose: options.purpose,
+        defaultBrand,
+        commonStrandCount,
+        isVerbatim,
+      });
+    });
+    return recordRows.length > 0 ? recordRows : [createSkippedRow(origin, NO_CODE_REASON)];
+  }
+
+  table.preamble.forEach(updateSectionBrand);
+  const rows: ImportRow[] = table.preamble.map((record) =>
+    createSkippedRow(createRecordOrigin(record), 'This is a title or a note above the table.'),
+  );
+  const heading = readHeading(rows.map(({ sourceText }) => sourceText));
+  await processInSlices(
+    { length: table.body.length, sliceLength: RECORDS_PER_SLICE },
+    options,
+    (start, end) => {
+      for (const record of table.body.slice(start, end)) rows.push(...readRecord(record));
+    },
+  );
+  return { rows, columns, ...heading, strandCount: commonStrandCount ?? heading.strandCount };
+}
