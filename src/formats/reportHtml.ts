@@ -22,10 +22,15 @@ function renderSwatch(hex: string): string {
   return `<svg width="30" height="16"><rect x="0.5" y="0.5" width="29" height="15" rx="3" fill="${escapeHtml(hex)}" stroke="#999" stroke-width="0.5"/></svg>`;
 }
 
+function renderCell({ kind }: ReportColumn, text: string): string {
+  const isNumeric = kind === 'count' || kind === 'shortfall';
+  // The number of decimals selects the padding that aligns a column's decimal points.
+  const className = isNumeric ? `${kind} decimals-${text.split('.')[1]?.length ?? 0}` : kind;
+  return `<td class="${className}">${escapeHtml(text)}</td>`;
+}
+
 function renderRow(columns: readonly ReportColumn[], row: ReportRow): string {
-  const cells = columns.map(
-    ({ kind }, index) => `<td class="${kind}">${escapeHtml(row.cells[index] ?? '')}</td>`,
-  );
+  const cells = columns.map((column, index) => renderCell(column, row.cells[index] ?? ''));
   return `<tr><td>${renderSwatch(row.swatchHex)}</td>${cells.join('')}</tr>`;
 }
 

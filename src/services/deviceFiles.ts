@@ -24,12 +24,39 @@ function deleteExpiredExports(): void {
   }
 }
 
-/** Returns a location for an export called `name`, apart from earlier exports of that name. */
-function prepareExportFile(name: string): File {
+/** Shares the file that `writeFile` creates. If either step fails, the file is deleted at once. */
+async function shareExport(
+  name: string,
+  mimeType: string,
+  writeFile: (file: File) => Promise<void> | void,
+): Promise<void> {
   deleteExpiredExports();
   const directory = new Directory(Paths.cache, EXPORTS_DIRECTORY, String(Date.now()));
-  directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, name);
+  directory.create({ intermediates: true });
+  try {
+    const file = new File(directory, name);
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType });
+  } catch (error) {
+    directory.delete();
+    throw error;
+  }
+}
+
+function writeText(file: File, text: string): void {
+  file.create();
+  file.write(text);
+}
+
+async function writePdf(file: File, html: string): Promise<void> {
+  try {
+    // The report sets its own margins and page breaks. `textZoom` keeps Android's font size
+    // setting from changing its layout.
+    const { uri } = await printToFileAsync({ html, textZoom: 100 });
+    await new File(uri).move(file);
+  } finally {
+    deleteCacheSubdirectory(PRINT_DIRECTORY);
+  }
 }
 
 export function createDeviceFiles(): FileService {
@@ -42,25 +69,11 @@ export function createDeviceFiles(): FileService {
       }
     },
 
-    async exportTextFile({ name, mimeType, text }) {
-      const file = prepareExportFile(name);
-      file.create();
-      file.write(text);
-      await shareAsync(file.uri, { mimeType });
-    },
+    exportTextFile: ({ name, mimeType, text }) =>
+      shareExport(name, mimeType, (file) => writeText(file, text)),
 
-    async exportPdf({ name, html }) {
-      const file = prepareExportFile(name);
-      try {
-        // The report sets its own margins and page breaks. `textZoom` keeps Android's font size
-        // setting from changing its layout.
-        const { uri } = await printToFileAsync({ html, textZoom: 100 });
-        await new File(uri).move(file);
-      } finally {
-        deleteCacheSubdirectory(PRINT_DIRECTORY);
-      }
-      await shareAsync(file.uri, { mimeType: 'application/pdf' });
-    },
+    exportPdf: ({ name, html }) =>
+      shareExport(name, 'application/pdf', (file) => writePdf(file, html)),
 
     async deleteTemporaryFiles() {
       deleteCacheSubdirectory(PICKER_DIRECTORY);

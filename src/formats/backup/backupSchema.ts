@@ -14,26 +14,27 @@ const MAX_KEY_LENGTH = 1000;
 /** Matches NUL and lone surrogates, which SQLite does not return unchanged. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
-function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string('expected text in quotes').check(
-    z.refine(
-      (text) => text.length <= maxLength,
-      `expected at most ${formatNumber(maxLength)} characters`,
-    ),
-    z.refine(
-      (text) => !UNSTORABLE_CHARACTER_PATTERN.test(text),
-      'contains a character that cannot be saved',
-    ),
-  );
+function findTextProblem(text: string, maxLength: number, isRequired: boolean): string | null {
+  if (text.length > maxLength) return `expected at most ${formatNumber(maxLength)} characters`;
+  if (UNSTORABLE_CHARACTER_PATTERN.test(text)) return 'contains a character that cannot be saved';
+  return isRequired && text.trim() === '' ? 'expected text that is not blank' : null;
+}
+
+/** Applies all text rules in one check, because zod's cost per check dominates reading time. */
+function createTextSchema(maxLength: number, isRequired: boolean): z.ZodMiniString<string> {
+  return z.string('expected text in quotes').check(({ value, issues }) => {
+    const message = findTextProblem(value, maxLength, isRequired);
+    if (message !== null) issues.push({ code: 'custom', input: value, message });
+  });
 }
 
 function createRequiredTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return createTextSchema(maxLength).check(z.regex(/\S/, 'expected text that is not blank'));
+  return createTextSchema(maxLength, true);
 }
 
 function createOptionalTextSchema(maxLength: number): z.ZodMiniType<string | null> {
   return z.pipe(
-    z.nullish(createTextSchema(maxLength)),
+    z.nullish(createTextSchema(maxLength, false)),
     z.transform((text) => (text?.trim() ? text : null)),
   );
 }
@@ -41,9 +42,10 @@ function createOptionalTextSchema(maxLength: number): z.ZodMiniType<string | nul
 function createSkeinsSchema(minSkeins: number): z.ZodMiniNumber<number> {
   const range = `from ${minSkeins} to ${formatNumber(MAX_SKEINS)}`;
   const message = `expected a number ${range}, in steps of ${SKEIN_STEP}`;
-  return z
-    .number(message)
-    .check(z.refine((skeins) => skeins >= minSkeins && isSkeinQuantity(skeins), message));
+  return z.number(message).check(({ value, issues }) => {
+    const isValid = value >= minSkeins && isSkeinQuantity(value);
+    if (!isValid) issues.push({ code: 'custom', input: value, message });
+  });
 }
 
 const HEX_MESSAGE = 'expected a color like #AA3355';
@@ -118,7 +120,7 @@ export const requirementSchema = z.object(
 
 export const shoppingCheckSchema = z.object(
   {
-    key: createTextSchema(MAX_KEY_LENGTH).check(
+    key: createRequiredTextSchema(MAX_KEY_LENGTH).check(
       z.includes('|', 'expected a brand and code like dmc|310'),
     ),
     checked: z.boolean('expected true or false'),

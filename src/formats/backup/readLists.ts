@@ -43,10 +43,26 @@ export function readThreads(items: readonly unknown[]): Thread[] {
   const assertUniqueKey = createUniquenessCheck('threads', 'code', 'brand and code');
   return items.map((item, index) => {
     const fields = parseValue(threadSchema, item, ['threads', index]);
-    const identity = createIdentity(fields.brand, fields.code);
+    const { key, brand, code } = createIdentity(fields.brand, fields.code);
     assertUniqueId(fields.id, index);
-    assertUniqueKey(identity.key, index);
-    return { ...fields, ...identity, ...createStoredColor(fields.hex) };
+    assertUniqueKey(key, index);
+    const { hex, labL, labA, labB } = createStoredColor(fields.hex);
+    return {
+      id: fields.id,
+      key,
+      brand,
+      code,
+      name: fields.name,
+      hex,
+      labL,
+      labA,
+      labB,
+      ownedSkeins: fields.ownedSkeins,
+      dyeLot: fields.dyeLot,
+      notes: fields.notes,
+      createdAt: fields.createdAt,
+      updatedAt: fields.updatedAt,
+    };
   });
 }
 
@@ -112,14 +128,25 @@ export function readRequirements(
       );
     }
 
-    const identity = createIdentity(fields.brand, fields.code);
-    const thread = threadsByKey.get(identity.key);
-    const requirement = { ...fields, ...identity, threadId: thread?.id ?? null };
-    const totalReservedSkeins =
-      (reservedSkeinsByKey.get(identity.key) ?? 0) + fields.reservedSkeins;
+    const { key, brand, code } = createIdentity(fields.brand, fields.code);
+    const thread = threadsByKey.get(key);
+    const requirement: Requirement = {
+      id: fields.id,
+      projectId: project.id,
+      threadId: thread?.id ?? null,
+      key,
+      brand,
+      code,
+      hex: thread?.hex ?? fields.hex,
+      neededSkeins: fields.neededSkeins,
+      reservedSkeins: fields.reservedSkeins,
+      consumedSkeins: fields.consumedSkeins,
+      updatedAt: fields.updatedAt,
+    };
+    const totalReservedSkeins = (reservedSkeinsByKey.get(key) ?? 0) + fields.reservedSkeins;
     const problem = findReservationProblem(requirement, project, thread, totalReservedSkeins);
     if (problem !== null) throw createFieldError([...path, 'reservedSkeins'], problem);
-    reservedSkeinsByKey.set(identity.key, totalReservedSkeins);
+    reservedSkeinsByKey.set(key, totalReservedSkeins);
     return requirement;
   });
 }

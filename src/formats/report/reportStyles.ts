@@ -1,6 +1,6 @@
 // Lengths are in CSS pixels. A US Letter page is 765 × 990 in WebKit and 816 × 1056 in Chromium.
 // The layout fits the smaller of the two.
-export const PAGE_BODY_HEIGHT = 832;
+export const PAGE_BODY_HEIGHT = 861;
 export const LINE_HEIGHT = 16;
 /** The padding and border of a row. */
 export const ROW_SPACING = 7;
@@ -9,7 +9,7 @@ export const TITLE_LINE_HEIGHT = 24;
 export const TITLE_WIDTH = 669;
 export const BODY_FONT_SIZE = 12;
 export const TITLE_FONT_SIZE = 18;
-export const SECTION_GAP = 16;
+export const SECTION_GAP = 22;
 export const SUMMARY_HEIGHT = 24;
 export const SWATCH_COLUMN_WIDTH = 42;
 
@@ -40,6 +40,8 @@ th, td { padding: 3px ${CELL_PADDING}px 3px 0; border-bottom: 1px solid #e5dfd6;
 th { border-color: #7a6448; color: #7a6448; font-size: 11px; white-space: nowrap; }
 svg { display: block; }
 .count, .shortfall { padding-right: 0; text-align: right; white-space: nowrap; }
+.decimals-0 { padding-right: 2.5ch; }
+.decimals-1 { padding-right: 1ch; }
 td.code { font-weight: 600; }
 td.hex { color: #666; font-size: 11px; white-space: nowrap; }
 td.shortfall { color: #a3483d; font-weight: 600; }

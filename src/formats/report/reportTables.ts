@@ -28,9 +28,9 @@ export interface ReportTable {
 }
 
 const THREAD_COLUMNS: readonly ReportColumn[] = [
-  { label: 'Brand', kind: 'text', width: 96 },
-  { label: 'Code', kind: 'code', width: 88 },
-  { label: 'Name', kind: 'text', width: 186 },
+  { label: 'Brand', kind: 'text', width: 112 },
+  { label: 'Code', kind: 'code', width: 76 },
+  { label: 'Name', kind: 'text', width: 182 },
 ];
 
 const STOCK_COLUMNS: readonly ReportColumn[] = [
