@@ -8,7 +8,7 @@ const MAX_SMALL_NUMBER = 35;
 
 /** Splits a recognized brand off the start of `label`, and drops a "#" before the code. */
 export function splitKnownBrand(label: string): { brand: string | undefined; code: string } {
-  const [prefix = '', firstWord = ''] = /^([a-z]+)[\s#:-]*(?=.)/i.exec(label) ?? [];
+  const [prefix = '', firstWord = ''] = /^([a-z]+)(?![a-z])[\s#:-]*(?=.)/i.exec(label) ?? [];
   const brand = firstWord === '' ? undefined : findKnownBrand(firstWord);
   return { brand, code: brand ? label.slice(prefix.length) : label.replace(/^#(?=\w+$)/, '') };
 }
@@ -26,5 +26,18 @@ export function isCodeLike(label: string): boolean {
 
 /** Tests whether `text` is a number that is as likely to be a skein count as a code. */
 export function isSmallNumber(text: string): boolean {
-  return /^[\d.,/ ¼-¾]+$/.test(text) && (parseInt(text, 10) || 0) <= MAX_SMALL_NUMBER;
+  return (
+    /^[\d.,/ ¼-¾]+$/.test(text) &&
+    !/\d{3}/.test(text) &&
+    (parseInt(text, 10) || 0) <= MAX_SMALL_NUMBER
+  );
+}
+
+/** Tests for a reference code that is too large to be a skein count. */
+export function isCertainCode(label: string): boolean {
+  return !isSmallNumber(label) && isReferenceCode(label);
+}
+
+export function mayContainCode(text: string): boolean {
+  return /\d/.test(text) || text.split(' ').every(isReferenceCode);
 }

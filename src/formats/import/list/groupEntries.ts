@@ -20,22 +20,34 @@ export function isInReferenceName({ brand, code }: ListEntry, word: string): boo
   return name.toLowerCase().split(' ').includes(word.toLowerCase());
 }
 
+function isPrefixQuantity(token: Token | undefined): boolean {
+  return token?.kind === 'quantity' && token.target === 'next';
+}
+
 function isPlainWord(token: Token | undefined): boolean {
   return token?.kind === 'word' && !isCodeLike(token.text) && !findKnownBrand(token.text);
 }
 
 /** "White" and "Ecru" are codes, except within a name such as "Winter White". */
-function isNameWord(word: string, entry: ListEntry | undefined, nextToken?: Token): boolean {
-  if (!isCodeLike(word)) return true;
-  if (/\d/.test(word) || entry === undefined || entry.tokens.at(-1)?.kind !== 'word') return false;
+function isNameWord(
+  word: string,
+  brand: string,
+  entry: ListEntry | undefined,
+  nextToken?: Token,
+): boolean {
+  // A word with a space was in parentheses, like the equivalent in "310 (Anchor 403)".
+  if (!isCodeLike(word) || word.includes(' ')) return true;
+  if (/\d/.test(word)) return false;
+  if (!findKnownBrand(brand)) return true;
+  if (entry === undefined || entry.tokens.at(-1)?.kind !== 'word') return false;
   return entry.nameWords.length > 0 || isInReferenceName(entry, word) || isPlainWord(nextToken);
 }
 
 /** In "310 Black 12" and "Page 2", the number after the words may not be a code. */
-function isUnmarkedNumber(word: string, entry: ListEntry, nextToken?: Token): boolean {
+function isUnmarkedNumber(word: string, entry: ListEntry, endsFirstEntry: boolean): boolean {
   if (entry.nameWords.length === 0 || entry.tokens.at(-1)?.kind === 'quantity') return false;
   if (entry.code === '') return true;
-  return /^\d+$/.test(word) && (isSmallNumber(word) || nextToken === undefined);
+  return /^\d+$/.test(word) && (isSmallNumber(word) || endsFirstEntry);
 }
 
 /** Groups the tokens of one segment by code. Also returns the brand in effect after them. */
@@ -63,8 +75,8 @@ export function groupEntries(
     const namedBrand = findKnownBrand(token.text);
     if (namedBrand) {
       brand = namedBrand;
-      if (entry && nextToken === undefined && entry.brand !== brand) {
-        entry.problem = `Write the brand before the code, like “${brand} ${entry.code || 403}”.`;
+      if (entry?.code && nextToken === undefined && entry.brand !== brand) {
+        entry.problem = `Write the brand before the code, like “${brand} ${entry.code}”.`;
       }
       entry = undefined;
       continue;
@@ -78,10 +90,10 @@ export function groupEntries(
       entry.quantities.push(token);
     } else if (token.kind === 'ambiguous') {
       entry = addEntry('', token.reason);
-    } else if (isNameWord(token.text, entry, nextToken)) {
+    } else if (isNameWord(token.text, brand, entry, nextToken)) {
       entry ??= addEntry('');
       entry.nameWords.push(token.text);
-    } else if (entry && isUnmarkedNumber(token.text, entry, nextToken)) {
+    } else if (entry && isUnmarkedNumber(token.text, entry, !nextToken && entries.length === 1)) {
       entry.problem ??= `${quoteText(token.text)} comes after words, so it may not be a code. Put a comma before a code, or an x before a count.`;
     } else {
       const label = splitKnownBrand(token.text);
@@ -92,8 +104,4 @@ export function groupEntries(
   }
   if (pendingQuantities.length > 0) addEntry('');
   return { entries, brand };
-}
-
-function isPrefixQuantity(token: Token | undefined): boolean {
-  return token?.kind === 'quantity' && token.target === 'next';
 }

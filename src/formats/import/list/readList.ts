@@ -2,7 +2,13 @@ import type { ImportRow } from '../../../domain/import/importRow';
 import { findKnownBrand } from '../../../domain/reference/brands';
 import type { ImportSource, ReadOptions } from '../importSource';
 import { readHeading } from '../patternSettings';
-import { assertRowCount, createLineOrigin, createSkippedRow, NOTE_REASON } from '../rows';
+import {
+  assertRowCount,
+  createLineOrigin,
+  createSkippedRow,
+  NOTE_REASON,
+  shortenText,
+} from '../rows';
 import { processInSlices } from '../slices';
 import { isCodeLike } from '../threadCodes';
 import { groupEntries } from './groupEntries';
@@ -27,6 +33,20 @@ function findNote(line: string, brand: string): string {
   return firstWord && !isCodeLike(firstWord) && findKnownBrand(brand) ? label : '';
 }
 
+function findLabelBrand(label: string): string | undefined {
+  return label
+    .split(/[\s:]+/)
+    .map(findKnownBrand)
+    .find(Boolean);
+}
+
+/** Keeps the colon in "DMC: 310" from marking a quantity. */
+function removeBrandColons(line: string): string {
+  return line.replace(/\b([a-z]{3,12}) ?:/gi, (text, word: string) =>
+    findKnownBrand(word) ? `${word} ` : text,
+  );
+}
+
 /** Reads codes that are separated by commas, semicolons, spaces or lines. */
 export async function readList(text: string, options: ReadOptions): Promise<ImportSource> {
   const lines = text.replace(INVISIBLE_PATTERN, '').split('\n');
@@ -36,17 +56,14 @@ export async function readList(text: string, options: ReadOptions): Promise<Impo
   let hasCodes = false;
 
   function readLine(line: string, lineNumber: number): void {
+    if (line === '') return;
     const note = findNote(line, brand);
+    const previousRowCount = rows.length;
     if (note !== '') {
       rows.push(createSkippedRow(createLineOrigin(lineNumber, note), NOTE_REASON));
-      if (note.endsWith(':'))
-        brand =
-          note
-            .split(/[\s:]+/)
-            .map(findKnownBrand)
-            .find(Boolean) ?? brand;
     }
-    for (const tokens of tokenizeLine(line.slice(note.length))) {
+    if (note.endsWith(':')) brand = findLabelBrand(note) ?? brand;
+    for (const tokens of tokenizeLine(removeBrandColons(line.slice(note.length)))) {
       const segment = groupEntries(tokens, brand);
       const context = {
         lineNumber,
@@ -58,11 +75,8 @@ export async function readList(text: string, options: ReadOptions): Promise<Impo
       hasCodes ||= segment.entries.some(({ code }) => code !== '');
     }
     assertRowCount(rows.length);
-    const origin = createLineOrigin(lineNumber, line);
-    const lastRow = rows.at(-1);
-    if (!hasCodes && lastRow?.kind === 'skipped' && lastRow.location === origin.location) {
-      headingLines.push(origin.sourceText);
-    }
+    if (!hasCodes && rows[previousRowCount]?.kind === 'skipped')
+      headingLines.push(shortenText(line));
   }
 
   await processInSlices(

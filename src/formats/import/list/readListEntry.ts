@@ -5,6 +5,7 @@ import { findKnownBrand } from '../../../domain/reference/brands';
 import { findReferenceColor } from '../../../domain/reference/referenceColors';
 import { parseStitchCount } from '../../../domain/skeinEstimate';
 import type { ReadOptions } from '../importSource';
+import { NOT_OWNED_REASON, parseOwnership } from '../ownership';
 import { createUsage } from '../patternSettings';
 import {
   createLineOrigin,
@@ -41,6 +42,12 @@ function readSkeins({ number, unit, text }: QuantityToken): Parsed<number> {
   return parseSkeins(number);
 }
 
+function readStitches({ number }: QuantityToken): Parsed<number> {
+  return number.includes(' ')
+    ? rejectValue(`“${number}” could be one number or two. Remove the space, or put a dash in it.`)
+    : parseStitchCount(number);
+}
+
 function readAmount({ quantities }: ListEntry, purpose: ReadOptions['purpose']): Parsed<Amount> {
   const [quantity] = quantities;
   if (quantity === undefined) return acceptValue(UNSTATED_AMOUNT);
@@ -48,7 +55,7 @@ function readAmount({ quantities }: ListEntry, purpose: ReadOptions['purpose']):
   const isStitches = quantity.unit === 'stitches';
   if (isStitches && purpose === 'stock')
     return rejectValue('Stock is counted in skeins, not stitches.');
-  const count = isStitches ? parseStitchCount(quantity.number) : readSkeins(quantity);
+  const count = isStitches ? readStitches(quantity) : readSkeins(quantity);
   if (!count.ok) return count;
   if (count.value === 0 && purpose === 'pattern') return rejectValue(UNUSED_REASON);
   return acceptValue(
@@ -86,6 +93,9 @@ export function readListEntry(entry: ListEntry, context: EntryContext): ImportRo
   if (!amount.ok) return [createSkippedRow(origin, amount.message)];
 
   const words = entry.nameWords.join(' ');
+  if (context.purpose === 'stock' && parseOwnership(words) === false) {
+    return [createSkippedRow(origin, NOT_OWNED_REASON)];
+  }
   // Hand dyers, whose brands are not in the known list, use words as codes.
   if (code === '') return [createThreadRow(origin, { brand, code: words, ...amount.value })];
   if (context.isAlone || words === '') {

@@ -1,3 +1,4 @@
+import { assertRowCount } from '../rows';
 import { isSmallNumber } from '../threadCodes';
 
 export interface QuantityToken {
@@ -17,23 +18,34 @@ export type Token =
 
 // A comma is part of a number only where it could be a decimal comma of quarter skeins.
 const NUMBER = String.raw`(?:(?:\d{1,2} ?)?[¼-¾⅐-⅞]|(?:\d{1,2} )?\d/\d|\d{1,2},(?:[27]5|[05]0?)|\d{0,9}\.?\d{1,9})(?!\d)`;
-const STITCH_NUMBER = String.raw`\d{1,2}[,.]\d{3}|\d{1,9}`;
+const STITCH_NUMBER = String.raw`\d{1,2}[,. ]\d{3}|\d{1,9}`;
 const SKEINS = String.raw`(?:skeins?|sk)\b`;
-const MARK = String.raw`(?:[x×*:=(–—-] ?)?`;
+const STITCHES = String.raw`(?:stitch(?:es)?|sts?|crosses)\b`;
+const NUMBER_WITH_UNIT = `(?:${NUMBER} ?${SKEINS}|(?:${STITCH_NUMBER}) ?${STITCHES})`;
+const MARK = '(?:[x×*:=(–—-] ?)?';
 const END = String.raw`(?=$|[ ,;|(]|\.(?!\d))`;
 
-/** The first alternative that matches wins. Each group captures the number or numbers. */
+/** The first alternative that matches wins. The last three are words. */
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<separator>[,;|&]|and\b)`,
-    String.raw`${MARK}(?<stitches>${STITCH_NUMBER}) ?(?:stitch(?:es)?|sts?|crosses)\b\.?\)?`,
+    // "- 400 stitches"
+    String.raw`${MARK}(?<stitches>${STITCH_NUMBER}) ?${STITCHES}\.?\)?`,
+    // "2 skeins of"
     String.raw`(?<skeinsOf>${NUMBER}) ?${SKEINS} of\b`,
+    // "(2 skeins)"
     String.raw`${MARK}(?<skeins>${NUMBER}) ?${SKEINS}\.?\)?`,
-    String.raw`(?<left>${NUMBER}|[a-z]\d{1,8})(?<operator>[x×*–-]| [x×*–—-] )(?<right>${NUMBER}|[a-z]\w*)${END}`,
-    String.raw`(?<prefix>${NUMBER}) ?[x×](?=$|[ ,;|])`,
+    // "321 x 2", "2x321", "310 - 2"
+    String.raw`(?<left>${NUMBER}|[a-z]\d{1,8})(?<operator>[x×*–-]| [x×*–—-] )(?!${NUMBER_WITH_UNIT})(?<right>${NUMBER}|[a-z]\w*)${END}`,
+    // "2x"
+    String.raw`(?<prefix>${NUMBER}) ?[x×](?=$|[ ,;|])(?! ${NUMBER_WITH_UNIT})`,
+    // "x2", ":2"
     String.raw`(?:[x×*:=]|qty:?) ?(?<suffix>-?${NUMBER})${END}`,
+    // "(½)"
     String.raw`\( ?[x×]?(?<bracketed>${NUMBER})[x×]? ?\)`,
-    String.raw`[^ ,;|:=×()]+`,
+    String.raw`\([^()]{1,60}\)`,
+    String.raw`\w{1,12}(?=[x–-]${NUMBER_WITH_UNIT})`,
+    '[^ ,;|:=×()]+',
   ].join('|'),
   'gi',
 );
@@ -77,16 +89,22 @@ function createTokens(text: string, groups: Partial<Record<string, string>>): To
   if (prefix) return [createQuantity(text, prefix, 'next')];
   if (suffix) return [createQuantity(text, suffix, 'previous')];
   if (bracketed) return [createQuantity(text, bracketed, 'previous')];
-  const word = text.replace(/^["'“‘[]{1,2}|["'”’\].]{1,2}$/g, '');
+  const word = text.replace(/^["'“‘[(]{1,2}|["'”’\]).]{1,2}$/g, '');
   return /^[–—-]?$/.test(word) ? [] : [{ kind: 'word', text: word }];
 }
 
 /** Splits a line into segments at its separators, and each segment into tokens. */
 export function tokenizeLine(line: string): Token[][] {
   const segments: Token[][] = [[]];
+  let tokenCount = 0;
   for (const { 0: text, groups = {} } of line.replace(/\s+/g, ' ').matchAll(TOKEN_PATTERN)) {
-    if (groups.separator) segments.push([]);
-    else segments.at(-1)?.push(...createTokens(text, groups));
+    if (groups.separator) {
+      segments.push([]);
+    } else {
+      tokenCount += 1;
+      assertRowCount(tokenCount);
+      segments.at(-1)?.push(...createTokens(text, groups));
+    }
   }
   const mergedSegments: Token[][] = [];
   for (const tokens of segments.filter(({ length }) => length > 0)) {

@@ -1,22 +1,13 @@
 import { convertRgbToHex, normalizeHex } from '../../../domain/color/hex';
 import { findReferenceColor } from '../../../domain/reference/referenceColors';
+import { parseStitchCount } from '../../../domain/skeinEstimate';
+import { isSmallNumber } from '../threadCodes';
 
-const OWNED_PATTERN =
-  /^(y|yes|true|x|[✓✔☑✅]\uFE0F?|ok|own|owned|have( it)?|got( it)?|in stock|in stash|on hand|available|(running )?low( stock)?|partial|in use|full|new)$/;
-const UNOWNED_PATTERN =
-  /^(n|no|false|none|[-–—✗✘☐❌]|unowned|not (owned|in stock)|don['’]?t (have|own)|out( of stock)?|empty|used up|missing|need(ed)?|want(ed)?|wish ?list|(need )?(to )?buy|ordered|on order)$/;
 /** The share of a column's values that must pass a test, which leaves room for stray rows. */
 const MAJORITY_SHARE = 0.6;
 
 export function isMostly(values: readonly string[], test: (value: string) => boolean): boolean {
   return values.length > 0 && values.filter(test).length >= values.length * MAJORITY_SHARE;
-}
-
-/** Returns whether a status word means "owned", or null if it is not recognized. */
-export function parseOwnership(cell: string): boolean | null {
-  const status = cell.toLowerCase().replace(/\b-\b|_/g, ' ');
-  if (OWNED_PATTERN.test(status)) return true;
-  return UNOWNED_PATTERN.test(status) ? false : null;
 }
 
 export function isChannel(cell: string): boolean {
@@ -47,6 +38,13 @@ export function isCertainColor(cell: string): boolean {
 /** Drops the mark or unit from "x2", "2 skeins" and "400 sts". */
 export function removeUnit(cell: string): string {
   return cell.replace(/^[x×] ?(?=\d)|(?<=[\d¼-¾]) ?([x×]|skeins?|stitch(es)?|sts?\.?)$/i, '');
+}
+
+export function areStitchCounts(values: readonly string[]): boolean {
+  const numbers = values.map(removeUnit);
+  return (
+    isMostly(numbers, (number) => parseStitchCount(number).ok) && !numbers.every(isSmallNumber)
+  );
 }
 
 /** Undoes number formatting ("310.0", "3,865"), and splits a name off a code ("310 Black"). */

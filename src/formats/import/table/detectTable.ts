@@ -1,15 +1,17 @@
 import { sortBy } from '../../../domain/collections';
 import type { ColumnRole, ReadOptions } from '../importSource';
-import { isCodeLike } from '../threadCodes';
+import { isCodeLike, mayContainCode } from '../threadCodes';
 import { isMostly } from './cellValues';
 import {
   assignHeaderRoles,
   countKnownTitles,
   isCertainHeader,
+  isHeaderLine,
   isPossibleHeader,
 } from './headerRoles';
-import { inferRoles, type InferredRoles } from './inferRoles';
+import { inferRoles, type DetectedRoles } from './inferRoles';
 import {
+  MAX_PREAMBLE_RECORDS,
   splitDelimited,
   splitFixedWidth,
   splitKeyLines,
@@ -17,7 +19,7 @@ import {
   type TableRecord,
 } from './splitRecords';
 
-export interface Table extends InferredRoles {
+export interface Table extends DetectedRoles {
   /** The records above the header or the first thread. */
   readonly preamble: readonly TableRecord[];
   readonly header: readonly string[] | null;
@@ -28,7 +30,6 @@ type Splitter = (text: string) => TableRecord[];
 
 const SAMPLE_LENGTH = 8 * 1024;
 const SAMPLE_RECORD_COUNT = 100;
-const MAX_PREAMBLE_RECORDS = 30;
 const MAX_COLUMN_COUNT = 100;
 /** Excel's delimiter declaration. Detection finds the delimiter without it. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=.*/i;
@@ -54,6 +55,10 @@ function sampleColumns(body: readonly TableRecord[], columnCount: number): strin
   });
 }
 
+function isCountRole(role: ColumnRole | undefined): role is 'skeins' | 'stitches' | 'strands' {
+  return role === 'skeins' || role === 'stitches' || role === 'strands';
+}
+
 function hasCode({ cells, isMisaligned }: TableRecord): boolean {
   return !isMisaligned && cells.some(isCodeLike);
 }
@@ -63,7 +68,9 @@ function findHeader(records: readonly TableRecord[]): TableRecord | undefined {
   const dataIndex = leadingRecords.findIndex(hasCode);
   const candidates = leadingRecords.filter(({ cells }, index) => {
     if (cells.length > MAX_COLUMN_COUNT) return false;
-    return dataIndex < 0 || index < dataIndex ? isPossibleHeader(cells) : isCertainHeader(cells);
+    const dataCells = leadingRecords[dataIndex]?.cells;
+    const fitsData = !dataCells || (index < dataIndex && dataCells.length <= cells.length);
+    return fitsData ? isPossibleHeader(cells) : isCertainHeader(cells);
   });
   return sortBy(candidates, ({ cells }) => -countKnownTitles(cells))[0];
 }
@@ -73,23 +80,33 @@ function createHeadedTable(records: readonly TableRecord[], options: ReadOptions
   if (!header) return null;
   const headerIndex = records.indexOf(header);
   const body = records.slice(headerIndex + 1);
-  const roles = assignHeaderRoles(header.cells, sampleColumns(body, header.cells.length), options);
-  const preamble = records.slice(0, headerIndex);
-  return { preamble, header: header.cells, body, roles, isAmountAmbiguous: false };
+  return {
+    preamble: records.slice(0, headerIndex),
+    header: header.cells,
+    body,
+    ...assignHeaderRoles(header.cells, sampleColumns(body, header.cells.length), options),
+  };
 }
 
-function createHeaderlessTable(records: readonly TableRecord[], options: ReadOptions): Table {
+/** A single-spaced header cannot be split into titles, but its last word names the last column. */
+function applyHeaderLine(table: Table, options: ReadOptions): Table {
+  const line = table.preamble.at(-1)?.cells.join(' ') ?? '';
+  if (!isHeaderLine(line)) return table;
+  const [titleRole] = assignHeaderRoles(line.split(' ').slice(-1), [], options).roles;
+  if (!isCountRole(titleRole) || !isCountRole(table.roles.at(-1))) return table;
+  return { ...table, roles: [...table.roles.slice(0, -1), titleRole] };
+}
+
+function createHeaderlessTable(text: string, split: Splitter, options: ReadOptions): Table {
+  const records = split(text);
   const bodyIndex = Math.max(0, records.findIndex(hasCode));
   const body = records.slice(bodyIndex);
   const sample = body.slice(0, SAMPLE_RECORD_COUNT).filter(hasCode);
   const columnCount = Math.max(0, ...sample.map(({ cells }) => cells.length));
   const columnValues = sampleColumns(sample, Math.min(columnCount, MAX_COLUMN_COUNT));
-  return {
-    preamble: records.slice(0, bodyIndex),
-    header: null,
-    body,
-    ...inferRoles(columnValues, options.purpose),
-  };
+  const detectedRoles = inferRoles(columnValues, options, split === splitTabs);
+  const table = { preamble: records.slice(0, bodyIndex), header: null, body, ...detectedRoles };
+  return applyHeaderLine(table, options);
 }
 
 /** Tells a table without a header from a list that has several codes on each line. */
@@ -100,19 +117,17 @@ function isTabular({ body, roles }: Table, minRowCount: number): boolean {
   if (roles.some((role) => DESCRIPTIVE_ROLES.includes(role))) return true;
   // Without names or colors, an unused column with numbers in it is more codes.
   return sampleColumns(rows, roles.length).every(
-    (values, index) =>
-      roles[index] !== 'ignore' ||
-      !isMostly(values, (value) => /\d/.test(value) || value.split(' ').some(isCodeLike)),
+    (values, index) => roles[index] !== 'ignore' || !isMostly(values, mayContainCode),
   );
 }
 
-/** Single spaces separate columns only if every word of the header is a title of a one-word value. */
+/** Single spaces separate columns only under a header such as "Code Qty". */
 function isWordTable({ header, roles, body }: Table): boolean {
   const fullRows = body.filter(({ cells }) => cells.length === roles.length);
   return (
     countKnownTitles(header ?? []) === roles.length &&
     roles.includes('code') &&
-    (roles.includes('skeins') || roles.includes('stitches')) &&
+    roles.some(isCountRole) &&
     !roles.includes('name') &&
     fullRows.length > body.length / 2
   );
@@ -123,22 +138,21 @@ export function detectTable(text: string, options: ReadOptions): Table | null {
   const tableText = text.replace(SEPARATOR_LINE_PATTERN, '');
   const sampleText = tableText.slice(0, SAMPLE_LENGTH);
 
-  const candidates = COLUMN_SPLITTERS.map((split) => {
-    const records = split(sampleText);
-    return { split, records, titleCount: countKnownTitles(findHeader(records)?.cells ?? []) };
-  });
+  const candidates = COLUMN_SPLITTERS.map((split) => ({
+    split,
+    titleCount: countKnownTitles(findHeader(split(sampleText))?.cells ?? []),
+  }));
   const [best] = sortBy(candidates, ({ titleCount }) => -titleCount);
   if (best && best.titleCount > 0) return createHeadedTable(best.split(tableText), options);
 
   const wordTable = createHeadedTable(splitWords(sampleText), options);
   if (wordTable && isWordTable(wordTable)) return createHeadedTable(splitWords(tableText), options);
 
-  const match = [...candidates, { split: splitKeyLines, records: splitKeyLines(sampleText) }].find(
-    ({ split, records }) =>
-      isTabular(
-        createHeaderlessTable(records.slice(0, SAMPLE_RECORD_COUNT), options),
-        split === splitTabs ? 1 : 2,
-      ),
-  );
-  return match ? createHeaderlessTable(match.split(tableText), options) : null;
+  const splitter = [...COLUMN_SPLITTERS, splitKeyLines, splitWords].find((split) => {
+    const table = createHeaderlessTable(sampleText, split, options);
+    // "310 2" is two codes, whereas "310 4000" is a code and its stitches.
+    if (split === splitWords && table.roles.join() !== 'code,stitches') return false;
+    return isTabular(table, split === splitTabs ? 1 : 2);
+  });
+  return splitter ? createHeaderlessTable(tableText, splitter, options) : null;
 }

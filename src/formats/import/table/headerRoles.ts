@@ -1,11 +1,13 @@
 import { sortBy } from '../../../domain/collections';
 import { findKnownBrand } from '../../../domain/reference/brands';
 import type { ColumnRole, ReadOptions } from '../importSource';
-import { isCodeLike, isSmallNumber } from '../threadCodes';
-import { isCertainColor, isMostly, parseOwnership } from './cellValues';
+import { parseOwnership } from '../ownership';
+import { isCertainCode, isCodeLike, isSmallNumber, mayContainCode } from '../threadCodes';
+import { areStitchCounts, isCertainColor, isMostly } from './cellValues';
+import type { DetectedRoles } from './inferRoles';
 
 /** A role, or a meaning whose role depends on the purpose or on the column's values. */
-type Meaning = ColumnRole | 'owned' | 'needed' | 'count' | 'color';
+type Meaning = ColumnRole | 'owned' | 'needed' | 'count' | 'color' | 'unknown';
 
 interface TitleMatch {
   readonly meaning: Meaning;
@@ -25,7 +27,7 @@ const TITLE_PATTERNS: readonly (readonly [Meaning, RegExp])[] = [
   ['owned', /^(skeins|quantity|qty)?(owned|own|i?have|onhand|instock|stock|inventory)(skeins)?$/],
   ['needed', /^(skeins|quantity|qty)?(needed|need|required)(skeins)?$/],
   ['skeins', /^(numberof|noof|#of|#|total|est)?skeins?(count)?$/],
-  ['skeins', /^(quantity|qty|amount|howmany|anzahl|menge|quantite|cantidad)$/],
+  ['skeins', /^(quantity|qty|amount|bobbins|howmany|anzahl|menge|quantite|cantidad)$/],
   ['stitches', /^(numberof|noof|#of|#|total|full)?(stitch(es)?|sts|crosses)(count)?$/],
   ['count', /^count$/],
   ['strands', /^strands?$/],
@@ -39,8 +41,11 @@ const TITLE_PATTERNS: readonly (readonly [Meaning, RegExp])[] = [
 
 /** "DMC" and "DMC No." rank after "Code", and before a bare "No." that may number the rows. */
 const BRAND_TITLE_RANK = 0.5;
+const UNKNOWN_TITLE: TitleMatch = { meaning: 'unknown', rank: TITLE_PATTERNS.length };
 const CHANNEL_MEANINGS: readonly Meaning[] = ['red', 'green', 'blue'];
 const MAX_TITLE_LENGTH = 60;
+/** Matches titles that have the form of a code, such as "2024" and "Box1". */
+const NUMBERED_TITLE_PATTERN = /^(20\d\d|[a-z]+\d)$/i;
 
 function splitTitle(title: string): string[] {
   const words = title.normalize('NFD').replace(/([a-z])([A-Z])/g, '$1 $2');
@@ -73,23 +78,37 @@ export function countKnownTitles(cells: readonly string[]): number {
   return cells.filter((cell) => matchTitle(cell) !== undefined).length;
 }
 
-/** Tests for two titles that no data row holds. "DMC" and "Red" are also values. */
+function isNonChannelTitle(cell: string): boolean {
+  const meaning = matchTitle(cell)?.meaning;
+  return meaning !== undefined && !CHANNEL_MEANINGS.includes(meaning);
+}
+
+/** Tests for two titles and no code. "DMC", "Red" and "#" do not count: they are also values. */
 export function isCertainHeader(cells: readonly string[]): boolean {
-  const titles = cells.filter((cell) => {
-    const meaning = matchTitle(cell)?.meaning;
-    return meaning && !CHANNEL_MEANINGS.includes(meaning) && !findKnownBrand(cell) && cell !== '#';
-  });
-  return titles.length >= 2;
+  const titles = cells
+    .filter(isNonChannelTitle)
+    .filter((title) => splitTitle(title).some((word) => word !== '#' && !findKnownBrand(word)));
+  return (
+    titles.length >= 2 &&
+    !cells.some((cell) => isCodeLike(cell) && !NUMBERED_TITLE_PATTERN.test(cell))
+  );
+}
+
+/** Tests for a header whose titles are single-spaced, such as "Sym DMC Name Stitches". */
+export function isHeaderLine(line: string): boolean {
+  return isMostly(line.split(' '), isNonChannelTitle);
 }
 
 export function isPossibleHeader(cells: readonly string[]): boolean {
   if (isCertainHeader(cells)) return true;
   const titles = cells.filter((cell) => cell !== '');
-  return titles.length >= 2 && countKnownTitles(titles) > 0 && !titles.some(isCodeLike);
+  return titles.length >= 2 && titles.some(isNonChannelTitle) && !titles.some(mayContainCode);
 }
 
 function resolveMeaning(meaning: Meaning, values: readonly string[], isStock: boolean): ColumnRole {
   switch (meaning) {
+    case 'unknown':
+      return isMostly(values, isCertainCode) ? 'code' : 'ignore';
     case 'owned':
       if (!isStock) return 'ignore';
       return values.every((value) => parseOwnership(value) !== null) ? 'status' : 'skeins';
@@ -102,7 +121,7 @@ function resolveMeaning(meaning: Meaning, values: readonly string[], isStock: bo
     case 'color':
       if (isMostly(values, isCertainColor)) return 'hex';
       if (meaning === 'code') return 'code';
-      return isMostly(values, (value) => /\d/.test(value) || isCodeLike(value)) ? 'code' : 'name';
+      return isMostly(values, mayContainCode) ? 'code' : 'name';
     case 'status':
       return isStock ? meaning : 'ignore';
     case 'stitches':
@@ -118,20 +137,31 @@ export function assignHeaderRoles(
   titles: readonly string[],
   columnValues: readonly (readonly string[])[],
   { purpose, defaultBrand }: ReadOptions,
-): ColumnRole[] {
+): DetectedRoles {
   const columns = titles.map((title, index) => {
-    const { meaning, rank } = matchTitle(title) ?? { meaning: 'ignore', rank: 0 };
-    const role = resolveMeaning(meaning, columnValues[index] ?? [], purpose === 'stock');
+    const { meaning, rank } = matchTitle(title) ?? UNKNOWN_TITLE;
+    const values = columnValues[index] ?? [];
     const titleBrand = findTitleBrand(title);
-    const isOtherBrand = titleBrand !== undefined && titleBrand !== findKnownBrand(defaultBrand);
-    return { title, role, rank, isOtherBrand };
+    return {
+      title,
+      rank,
+      role: resolveMeaning(meaning, values, purpose === 'stock'),
+      isOtherBrand: titleBrand !== undefined && titleBrand !== findKnownBrand(defaultBrand),
+      mayHoldStitches: meaning === 'unknown' && areStitchCounts(values),
+    };
   });
   const rankedColumns = sortBy(
     sortBy(columns, ({ isOtherBrand }) => Number(isOtherBrand)),
     ({ rank }) => rank,
   );
   // Columns that repeat the best title keep their role: the sheet has blocks side by side.
-  return columns.map(({ title, role }) =>
+  const roles = columns.map(({ title, role }) =>
     rankedColumns.find((column) => column.role === role)?.title === title ? role : 'ignore',
   );
+  const lacksAmount =
+    purpose === 'pattern' && !roles.includes('skeins') && !roles.includes('stitches');
+  const hasUnusedCounts = columns.some(
+    (column, index) => column.mayHoldStitches && roles[index] === 'ignore',
+  );
+  return { roles, isAmountAmbiguous: lacksAmount && hasUnusedCounts };
 }

@@ -1,13 +1,20 @@
 import { sortBy } from '../../../domain/collections';
 import { findKnownBrand } from '../../../domain/reference/brands';
-import { parseStitchCount } from '../../../domain/skeinEstimate';
+import { findReferenceColor } from '../../../domain/reference/referenceColors';
 import type { ColumnRole, ReadOptions } from '../importSource';
-import { isCodeLike, isReferenceCode, isSmallNumber } from '../threadCodes';
-import { isCertainColor, isChannel, isMostly, parseOwnership, removeUnit } from './cellValues';
+import { parseOwnership } from '../ownership';
+import {
+  isCertainCode,
+  isCodeLike,
+  isSmallNumber,
+  mayContainCode,
+  splitKnownBrand,
+} from '../threadCodes';
+import { areStitchCounts, isCertainColor, isChannel, isMostly, removeUnit } from './cellValues';
 
-export interface InferredRoles {
-  readonly roles: ColumnRole[];
-  /** True if several columns could hold the amount, in which case none gets that role. */
+export interface DetectedRoles {
+  readonly roles: readonly ColumnRole[];
+  /** True if some column holds the amount but it is unclear which. None then has that role. */
   readonly isAmountAmbiguous: boolean;
 }
 
@@ -18,11 +25,11 @@ interface Column {
 }
 
 function isName(value: string): boolean {
-  return value.length > 2 && !/\d/.test(value) && !value.split(' ').every(isReferenceCode);
+  return value.length > 2 && !mayContainCode(value);
 }
 
-function isCertainCode(value: string): boolean {
-  return !isSmallNumber(value) && isReferenceCode(value);
+function areRowNumbers(values: readonly string[]): boolean {
+  return [0, 1].some((first) => values.every((value, index) => value === String(first + index)));
 }
 
 function findUnassigned(columns: readonly Column[], test: (value: string) => boolean): Column[] {
@@ -33,10 +40,30 @@ function assignRole(column: Column | undefined, role: ColumnRole): void {
   if (column) column.role = role;
 }
 
-function assignChannels(columns: readonly Column[]): void {
+/** An unknown brand shows as repeated text just before codes that no reference table has. */
+function isBrandColumn({ index, values }: Column, codeColumn: Column): boolean {
+  if (isMostly(values, (value) => findKnownBrand(value) !== undefined)) return true;
+  const hasRepeats = new Set(values).size < values.length;
+  return (
+    hasRepeats && index + 1 === codeColumn.index && !isMostly(codeColumn.values, isCertainCode)
+  );
+}
+
+function assignTextRoles(columns: readonly Column[], codeColumn: Column): void {
+  const filledColumns = columns.filter(
+    ({ values }) => values.length > codeColumn.values.length / 2,
+  );
+  const textColumns = findUnassigned(filledColumns, isName);
+  const brandColumn = textColumns.find((column) => isBrandColumn(column, codeColumn));
+  const nameColumn = textColumns.find((column) => column !== brandColumn);
+  assignRole(brandColumn, 'brand');
+  assignRole(nameColumn, 'name');
+}
+
+function assignChannelRoles(columns: readonly Column[]): void {
   const channels = findUnassigned(columns, isChannel);
   const start = channels.findIndex(
-    ({ index }, position) => channels[position + 2]?.index === index + 2,
+    ({ index }, offset) => channels[offset + 2]?.index === index + 2,
   );
   const triple = start < 0 ? [] : channels.slice(start, start + 3);
   if (triple.every(({ values }) => values.every(isSmallNumber))) return;
@@ -45,52 +72,62 @@ function assignChannels(columns: readonly Column[]): void {
   assignRole(triple[2], 'blue');
 }
 
+/** Returns the columns that, by the reference table of `brand`, do not hold more codes. */
+function findNonCodeColumns(
+  columns: readonly Column[],
+  codeColumn: Column,
+  brand: string,
+): Column[] {
+  const isCodeOfBrand = (value: string): boolean =>
+    findReferenceColor(brand, splitKnownBrand(value).code) !== undefined;
+  if (!isMostly(codeColumn.values, isCodeOfBrand)) return [];
+  return findUnassigned(columns, (value) => !isCodeOfBrand(value));
+}
+
 /** Infers the roles of a table without a header from each column's non-empty values. */
 export function inferRoles(
   columnValues: readonly (readonly string[])[],
-  purpose: ReadOptions['purpose'],
-): InferredRoles {
+  { purpose, defaultBrand }: ReadOptions,
+  isTabDelimited: boolean,
+): DetectedRoles {
   const columns = columnValues.map((values, index): Column => ({ index, values, role: 'ignore' }));
+  const listRoles = (): ColumnRole[] => columns.map(({ role }) => role);
   assignRole(findUnassigned(columns, isCertainColor)[0], 'hex');
 
-  // Row numbers, symbols and counts are code-like too, but small.
+  // Row numbers, symbols and skein counts are code-like too, so they rank last.
   const [codeColumn] = sortBy(findUnassigned(columns, isCodeLike), ({ values }) =>
-    Number(values.every(isSmallNumber)),
+    Number(values.every(isSmallNumber) || areRowNumbers(values)),
   );
+  if (!codeColumn) return { roles: listRoles(), isAmountAmbiguous: false };
   assignRole(codeColumn, 'code');
-  assignChannels(columns);
   if (purpose === 'stock') {
     assignRole(findUnassigned(columns, (value) => parseOwnership(value) !== null)[0], 'status');
   }
+  assignTextRoles(columns, codeColumn);
 
-  const brandColumn = findUnassigned(columns, isName).find(({ index, values }) => {
-    const hasRepeats = new Set(values).size < values.length;
-    const isKnown = isMostly(values, (value) => findKnownBrand(value) !== undefined);
-    return (
-      isKnown ||
-      (hasRepeats && index + 1 === codeColumn?.index && !isMostly(codeColumn.values, isCertainCode))
-    );
-  });
-  assignRole(brandColumn, 'brand');
-  const [nameColumn] = findUnassigned(columns, isName);
-  assignRole(nameColumn, 'name');
+  const hasNames = listRoles().includes('name');
+  const numericColumnCount = columns.filter(({ values }) =>
+    isMostly(values, (value) => /\d/.test(value)),
+  ).length;
+  const isCertainTable = hasNames || (isTabDelimited && numericColumnCount === 2);
+  const numberColumns = isCertainTable
+    ? columns
+    : findNonCodeColumns(columns, codeColumn, defaultBrand);
+  assignChannelRoles(numberColumns);
 
-  const isStitchCount = (value: string): boolean => parseStitchCount(removeUnit(value)).ok;
-  const stitchColumns = (
-    purpose === 'pattern' ? findUnassigned(columns, isStitchCount) : []
-  ).filter(
-    ({ values }) =>
-      !values.every((value) => isSmallNumber(removeUnit(value))) &&
-      (nameColumn || !values.every(isReferenceCode)),
+  const stitchColumns = numberColumns.filter(
+    ({ role, values }) => purpose === 'pattern' && role === 'ignore' && areStitchCounts(values),
   );
-  const amountColumns =
-    stitchColumns.length > 0
-      ? stitchColumns
-      : findUnassigned(columns, (value) => isSmallNumber(removeUnit(value))).filter(
-          ({ values }) => !values.some(isCertainCode) || nameColumn,
-        );
+  const skeinColumns = findUnassigned(columns, (value) => isSmallNumber(removeUnit(value))).filter(
+    ({ index, values }) =>
+      (index > 0 || !areRowNumbers(values)) && (hasNames || !values.some(isCertainCode)),
+  );
+  const amountColumns = stitchColumns.length > 0 ? stitchColumns : skeinColumns;
   if (amountColumns.length === 1) {
     assignRole(amountColumns[0], stitchColumns.length > 0 ? 'stitches' : 'skeins');
   }
-  return { roles: columns.map(({ role }) => role), isAmountAmbiguous: amountColumns.length > 1 };
+  if (hasNames && purpose === 'stock') {
+    for (const column of findUnassigned(columns, isCertainCode)) assignRole(column, 'code');
+  }
+  return { roles: listRoles(), isAmountAmbiguous: amountColumns.length > 1 };
 }

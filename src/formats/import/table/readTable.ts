@@ -14,7 +14,7 @@ import {
 } from '../rows';
 import { processInSlices } from '../slices';
 import type { Table } from './detectTable';
-import { findTitleBrand } from './headerRoles';
+import { findTitleBrand, isHeaderLine } from './headerRoles';
 import { readThreadCells, type ThreadCells } from './readThreadCells';
 import type { TableRecord } from './splitRecords';
 
@@ -29,7 +29,7 @@ interface Block {
 }
 
 const RECORDS_PER_SLICE = 1000;
-const STOCK_EXPORT_HEADER = 'brand,code,name,hex,owned,reserved,available';
+const STOCK_EXPORT_TITLES = ['brand', 'code', 'name', 'hex', 'owned', 'reserved', 'available'];
 const TOTAL_PATTERN =
   /^((grand |sub-?)?totals?|sum)( (skeins|stitches|colou?rs|threads))?[\s:\d.,]*$/i;
 
@@ -75,18 +75,30 @@ function findTableProblem(
 ): string | null {
   if (blocks.length === 0) return 'No column is set to Code. Choose the one that holds the codes.';
   return table.isAmountAmbiguous && !options.columnRoles
-    ? 'More than one column could be the count. Choose the one that holds it.'
+    ? 'It is not clear which column holds the count. Set it to Skeins or Stitches.'
     : null;
 }
 
-function findRecordProblem({ cells, isMisaligned }: TableRecord, table: Table): string | null {
+/** Tests whether a row under the export's header still has the exported form. */
+function isExportedRecord({ cells }: TableRecord): boolean {
+  const hex = cells[STOCK_EXPORT_TITLES.indexOf('hex')] ?? '';
+  return cells.length === STOCK_EXPORT_TITLES.length && hex.startsWith('#');
+}
+
+/** Returns the brand of a row that holds nothing else. */
+function findSectionBrand({ cells }: TableRecord): string | undefined {
   const [firstCell = '', secondCell] = cells.filter(Boolean);
+  return secondCell === undefined ? findKnownBrand(firstCell) : undefined;
+}
+
+function findRecordProblem(record: TableRecord, table: Table): string | null {
+  const { cells, isMisaligned } = record;
+  const firstCell = cells.find(Boolean) ?? '';
+  const repeatsHeader = table.header?.every((title, index) => title === cells[index]);
+  if (repeatsHeader) return 'This repeats the header.';
   if (TOTAL_PATTERN.test(firstCell)) return 'This is a total, not a thread.';
   if (/^#\s+\S/.test(firstCell)) return NOTE_REASON;
-  if (secondCell === undefined && findKnownBrand(firstCell))
-    return 'This names the brand of the rows below.';
-  if (table.header?.every((title, index) => title === cells[index]))
-    return 'This repeats the header.';
+  if (findSectionBrand(record)) return 'This names the brand of the rows below.';
   if (isMisaligned) return 'It does not line up with the columns.';
   if (cells.slice(table.roles.length).some(Boolean)) {
     return 'It has more cells than the table has columns. Check for a stray separator.';
@@ -105,22 +117,13 @@ export async function readTable(table: Table, options: ReadOptions): Promise<Imp
   const blocks = listBlocks(columns);
   const tableProblem = findTableProblem(table, blocks, options);
   const commonStrandCount = findCommonStrandCount(table, columns);
-  const isStockExport = table.header?.join() === STOCK_EXPORT_HEADER;
-  const hexIndex = columns.findIndex(({ title }) => title === 'hex');
-  let sectionBrand = options.defaultBrand;
-
-  function updateSectionBrand({ cells }: TableRecord): void {
-    const [firstCell = '', secondCell] = cells.filter(Boolean);
-    if (secondCell === undefined) sectionBrand = findKnownBrand(firstCell) ?? sectionBrand;
-  }
+  const isStockExport = table.header?.join() === STOCK_EXPORT_TITLES.join();
+  let sectionBrand = table.preamble.map(findSectionBrand).findLast(Boolean) ?? options.defaultBrand;
 
   function readRecord(record: TableRecord): ImportRow[] {
-    updateSectionBrand(record);
+    sectionBrand = findSectionBrand(record) ?? sectionBrand;
     const origin = createRecordOrigin(record);
-    const isVerbatim =
-      isStockExport &&
-      record.cells.length === columns.length &&
-      record.cells[hexIndex]?.startsWith('#') === true;
+    const isVerbatim = isStockExport && isExportedRecord(record);
     const problem = tableProblem ?? (isVerbatim ? null : findRecordProblem(record, table));
     if (problem !== null) return [createSkippedRow(origin, problem)];
     const recordRows = blocks.flatMap((block) => {
@@ -137,11 +140,11 @@ export async function readTable(table: Table, options: ReadOptions): Promise<Imp
     return recordRows.length > 0 ? recordRows : [createSkippedRow(origin, NO_CODE_REASON)];
   }
 
-  table.preamble.forEach(updateSectionBrand);
   const rows: ImportRow[] = table.preamble.map((record) =>
     createSkippedRow(createRecordOrigin(record), 'This is a title or a note above the table.'),
   );
-  const heading = readHeading(rows.map(({ sourceText }) => sourceText));
+  const headingLines = rows.map(({ sourceText }) => sourceText);
+  const heading = readHeading(headingLines.filter((line) => !isHeaderLine(line)));
   await processInSlices(
     { length: table.body.length, sliceLength: RECORDS_PER_SLICE },
     options,

@@ -4,6 +4,7 @@ import { parseSkeins } from '../../../domain/quantity';
 import { findKnownBrand } from '../../../domain/reference/brands';
 import { parseStitchCount } from '../../../domain/skeinEstimate';
 import type { ColumnRole, ReadOptions } from '../importSource';
+import { NOT_OWNED_REASON, parseOwnership } from '../ownership';
 import { createUsage, parseStrandCount } from '../patternSettings';
 import {
   createSkippedRow,
@@ -17,7 +18,7 @@ import {
   type RowOrigin,
 } from '../rows';
 import { isCodeLike, splitKnownBrand } from '../threadCodes';
-import { parseChannels, parseCodeCell, parseColor, parseOwnership, removeUnit } from './cellValues';
+import { parseChannels, parseCodeCell, parseColor, removeUnit } from './cellValues';
 
 /** One thread's cells. A role is absent if the table has no values for it. */
 export type ThreadCells = Partial<Record<ColumnRole, string>>;
@@ -35,8 +36,6 @@ interface Identity {
   readonly code: string;
   readonly name: string;
 }
-
-const NOT_OWNED_REASON = 'It is marked as not owned.';
 
 function readSkeins(cell: string): Parsed<Amount> {
   const skeins = parseSkeins(shortenText(removeUnit(cell)));
@@ -77,8 +76,9 @@ function readPatternAmount(cells: ThreadCells, commonStrandCount: number | null)
 function readIdentity(cells: ThreadCells, context: CellContext): Identity {
   const { brand: brandCell = '', code: codeCell = '', name = '' } = cells;
   if (context.isVerbatim) return { brand: brandCell || context.defaultBrand, code: codeCell, name };
-  const label = splitKnownBrand(codeCell);
-  const brand = findKnownBrand(brandCell) ?? (brandCell || label.brand || context.defaultBrand);
+  const label = splitKnownBrand(codeCell.normalize('NFKC'));
+  const knownBrand = findKnownBrand(brandCell.normalize('NFKC').replace(/[.®]$/, ''));
+  const brand = knownBrand ?? (brandCell || label.brand || context.defaultBrand);
   const parsedCell = parseCodeCell(label.code, brand);
   return { brand, code: parsedCell.code, name: name || parsedCell.name };
 }

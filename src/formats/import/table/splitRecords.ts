@@ -12,6 +12,9 @@ export interface TableRecord {
   readonly isMisaligned?: boolean;
 }
 
+/** A header is looked for within this many leading records. */
+export const MAX_PREAMBLE_RECORDS = 30;
+
 /** Matches a cell of a fixed-width table: words joined by single spaces. */
 const FIXED_WIDTH_CELL_PATTERN = /\S+(?:[^\S\t]\S+)*/g;
 /** Matches the words that join codes and counts in a list. */
@@ -75,7 +78,7 @@ export function splitFixedWidth(
   const records = splitLines(text, (line) => line.match(FIXED_WIDTH_CELL_PATTERN) ?? []);
   const width = findMostCommon(records.map(({ cells }) => cells.length));
   const template =
-    records.find(({ cells }) => isHeader(cells)) ??
+    records.slice(0, MAX_PREAMBLE_RECORDS).find(({ cells }) => isHeader(cells)) ??
     records.find(({ cells }) => cells.length === width);
   if (!template) return records;
   const columns = findCellSpans(lines[template.lineNumber - 1] ?? '');
