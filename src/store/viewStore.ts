@@ -5,7 +5,7 @@ import type { Photo } from '../services/photos';
 
 export interface StatusMessage {
   readonly text: string;
-  readonly tone: 'info' | 'error';
+  readonly tone: 'info' | 'error' | 'progress';
 }
 
 export interface MatchTarget {

@@ -1,45 +1,43 @@
-import type { Records, ThreadIdentity } from '../records';
-import { KNOWN_BRANDS } from '../reference/brands';
-import { listReferenceColors } from '../reference/referenceColors';
+import type { Records } from '../records';
+import { findKnownBrand, KNOWN_BRANDS } from '../reference/brands';
+import {
+  findReferenceColor,
+  listReferenceColors,
+  type ReferenceColor,
+} from '../reference/referenceColors';
 import { normalizeText } from '../threadKey';
-import { getBrandKey, listBrandGroups } from './groups';
-import { resolveThread } from './identity';
+import { listBrandGroups } from './groups';
 import { createTextMatcher } from './search';
-
-export interface ThreadSuggestion extends ThreadIdentity {
-  readonly name: string | null;
-  readonly hex: string;
-}
 
 const MAX_SUGGESTIONS = 8;
 
-/** Suggests brands that contain `text`: the user's own first, then recognized ones. */
+/**
+ * Suggests brands that contain `text`: the user's own first, then recognized ones. Once `text` is
+ * a complete brand, suggests the user's other brands.
+ */
 export function suggestBrands(records: Records, text: string): string[] {
-  const query = normalizeText(text);
-  const groups = listBrandGroups(records.threads);
+  const ownBrands = listBrandGroups(records.threads).map((group) => group.brand);
   const unusedBrands = KNOWN_BRANDS.filter((brand) =>
-    groups.every((group) => group.brandKey !== normalizeText(brand)),
+    ownBrands.every((ownBrand) => findKnownBrand(ownBrand) !== brand),
   );
-  return [...groups.map((group) => group.brand), ...unusedBrands]
-    .filter((brand) => brand !== text && normalizeText(brand).includes(query))
-    .slice(0, MAX_SUGGESTIONS);
+  const allBrands = [...ownBrands, ...unusedBrands];
+  const brands = allBrands.includes(text)
+    ? ownBrands.filter((brand) => brand !== text)
+    : allBrands.filter((brand) => normalizeText(brand).includes(normalizeText(text)));
+  return brands.slice(0, MAX_SUGGESTIONS);
 }
 
 /** Suggests reference colors of `brand` whose code or name matches `text`, an exact code first. */
-export function suggestReferenceColors(
-  records: Records,
-  brand: string,
-  text: string,
-): ThreadSuggestion[] {
+export function suggestReferenceColors(brand: string, text: string): ReferenceColor[] {
   if (text.trim() === '') return [];
-  const { identity, reference } = resolveThread(records, brand, text);
-  const brandKey = getBrandKey(identity);
+  const exactMatch = findReferenceColor(brand, text);
+  const knownBrand = findKnownBrand(brand);
   const isTextMatch = createTextMatcher(text);
   const otherMatches = listReferenceColors().filter(
     (color) =>
-      color !== reference &&
-      (brandKey === '' || getBrandKey(color) === brandKey) &&
+      color !== exactMatch &&
+      (brand.trim() === '' || color.brand === knownBrand) &&
       isTextMatch(color),
   );
-  return (reference ? [reference, ...otherMatches] : otherMatches).slice(0, MAX_SUGGESTIONS);
+  return (exactMatch ? [exactMatch, ...otherMatches] : otherMatches).slice(0, MAX_SUGGESTIONS);
 }

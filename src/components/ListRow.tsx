@@ -1,0 +1,107 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles } from '../hooks/defineStyles';
+import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../theme/metrics';
+import type { Tone } from '../theme/palettes';
+import { AppText } from './AppText';
+import { Row } from './layout/Flex';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Partial<TouchableProps> {
+  readonly title: string;
+  readonly titleTone?: Tone;
+  /** Shown at the end of the title's line. */
+  readonly badge?: ReactNode;
+  readonly subtitle?: string | null;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+  /** Draws the row as a card of its own, for use directly on the page. */
+  readonly isCard?: boolean;
+}
+
+/** A picture, lines of text and a value. `children` are further lines under the subtitle. */
+export function ListRow({
+  title,
+  titleTone,
+  badge,
+  subtitle,
+  leading,
+  trailing,
+  isCard,
+  children,
+  onPress,
+  style,
+  ...touchableProps
+}: PropsWithChildren<ListRowProps>): ReactNode {
+  const styles = useStyles();
+  const rowStyle = [styles.row, isCard && styles.card, style];
+  const titleText = (
+    <AppText variant="strong" tone={titleTone}>
+      {title}
+    </AppText>
+  );
+  const content = (
+    <>
+      {leading}
+      <View style={styles.lines}>
+        {badge ? (
+          <Row isSpaceBetween shouldWrap>
+            {titleText}
+            {badge}
+          </Row>
+        ) : (
+          titleText
+        )}
+        {subtitle ? (
+          <AppText variant="caption" tone="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    <Touchable {...touchableProps} onPress={onPress} style={rowStyle}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** The card around a list item that holds a row and its buttons. */
+export function RowCard({
+  label,
+  children,
+}: PropsWithChildren<{ readonly label: string }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="group" aria-label={label} style={styles.card}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  // With large text, `trailing` wraps onto its own line instead of squeezing the lines.
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+  },
+  lines: { flexGrow: 1, flexBasis: '40%' },
+  card: {
+    marginBottom: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADII.md,
+    backgroundColor: palette.card,
+    boxShadow: SHADOWS.low,
+  },
+}));

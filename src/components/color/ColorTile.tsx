@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { defineStyles } from '../../hooks/defineStyles';
+import { RADII, SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { CheckMark } from '../CheckMark';
+import { Row } from '../layout/Flex';
+import { Touchable, type TouchableProps } from '../Touchable';
+import { Swatch } from './Swatch';
+
+export const COLOR_TILE_MIN_WIDTH = 86;
+export const COLOR_TILE_MARGIN = 3;
+
+interface ColorTileProps extends TouchableProps {
+  readonly hex: string;
+  readonly code: string;
+  readonly caption: string;
+  /** Undefined unless the tile is a checkbox. */
+  readonly isSelected: boolean | undefined;
+}
+
+export function ColorTile({
+  hex,
+  code,
+  caption,
+  isSelected,
+  ...touchableProps
+}: ColorTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...touchableProps}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
+      <Swatch hex={hex} style={styles.swatch} />
+      <Row gap="xs" isSpaceBetween style={styles.text}>
+        <AppText variant="chip">{code}</AppText>
+        {isSelected !== undefined && <CheckMark isChecked={isSelected} size={16} />}
+      </Row>
+      <AppText variant="label" tone="muted" style={styles.text}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  tile: {
+    flexGrow: 1,
+    margin: COLOR_TILE_MARGIN,
+    padding: 3,
+    borderRadius: RADII.md,
+    borderWidth: 2,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+  },
+  selectedTile: { borderColor: palette.primary },
+  swatch: { aspectRatio: 1.15, marginBottom: SPACING.xs, borderRadius: RADII.sm },
+  text: { paddingHorizontal: 3 },
+}));

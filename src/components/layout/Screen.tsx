@@ -1,0 +1,100 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles } from '../../hooks/defineStyles';
+import { CENTERED_COLUMN, SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Snackbar } from './Snackbar';
+
+interface FrameProps {
+  readonly title: string;
+  /** Replaces the Back button. */
+  readonly leading?: ReactNode;
+  readonly actions?: ReactNode;
+  /** The contents of the bottom action bar. */
+  readonly footer?: ReactNode;
+  /** Hides an Undo offer from before the screen opened, which could change the edited record. */
+  readonly isEditor?: boolean;
+}
+
+/** The frame of every screen. It keeps its contents clear of the system bars and the keyboard. */
+export function Screen({
+  title,
+  leading,
+  actions,
+  footer,
+  isEditor = false,
+  children,
+}: PropsWithChildren<FrameProps>): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottomInset = { paddingBottom: isTab ? 0 : insets.bottom };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.topBar, sideInsets, { paddingTop: insets.top }]}>
+        <View style={styles.topBarContent}>
+          {leading ??
+            (!isTab && <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />)}
+          <AppText role="heading" variant={isTab ? 'tabTitle' : 'title'} style={styles.title}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+      </View>
+      <View style={[styles.body, sideInsets, !footer && bottomInset]}>
+        <View style={styles.content}>{children}</View>
+        <Snackbar shouldHideEarlierOffer={isEditor} />
+      </View>
+      {footer && (
+        <View style={[styles.footer, sideInsets, bottomInset]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A fixed area between the top bar and a list. */
+export function Toolbar({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+const useStyles = defineStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+  topBar: { borderBottomWidth: 1, borderBottomColor: palette.rule, backgroundColor: palette.card },
+  topBarContent: {
+    ...CENTERED_COLUMN,
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 2,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  title: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  body: { flex: 1 },
+  content: { ...CENTERED_COLUMN, flex: 1 },
+  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { borderTopWidth: 1, borderTopColor: palette.rule, backgroundColor: palette.card },
+  footerContent: {
+    ...CENTERED_COLUMN,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+}));
