@@ -1,0 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { toggleItem } from '../../domain/collections';
+import type { Records, Thread } from '../../domain/records';
+
+export interface ThreadSelection {
+  /** Null outside selection mode. */
+  readonly selectedIds: ReadonlySet<string> | null;
+  readonly toggleThread: (threadId: string) => void;
+  readonly selectThreads: (threads: readonly Thread[]) => void;
+  readonly stopSelecting: () => void;
+}
+
+export function useThreadSelection(threads: Records['threads']): ThreadSelection {
+  const [ids, setIds] = useState<readonly string[] | null>(null);
+  const shouldHandleBack = useIsFocused() && ids !== null;
+
+  useEffect(() => {
+    if (!shouldHandleBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIds(null);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [shouldHandleBack]);
+
+  return {
+    selectedIds: ids && new Set(ids.filter((id) => threads.has(id))),
+    toggleThread: (threadId) => setIds((current) => toggleItem(current ?? [], threadId)),
+    selectThreads: (selectedThreads) => setIds(selectedThreads.map((thread) => thread.id)),
+    stopSelecting: () => setIds(null),
+  };
+}
