@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { Tag } from '../../components/Tag';
+import type { PressHandler } from '../../components/Touchable';
+
+interface SettingsRowProps {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly onPress: PressHandler;
+  readonly hint?: string;
+  readonly isLocked?: boolean;
+  readonly isDestructive?: boolean;
+}
+
+export function SettingsRow({
+  label,
+  icon,
+  onPress,
+  hint,
+  isLocked,
+  isDestructive,
+}: SettingsRowProps): ReactNode {
+  const tone = isDestructive ? 'danger' : undefined;
+  return (
+    <ListRow
+      aria-label={label}
+      accessibilityHint={isLocked ? 'Needs Pro' : hint}
+      title={label}
+      titleTone={tone}
+      subtitle={hint}
+      leading={<IconTile name={icon} tone={tone} />}
+      trailing={
+        isLocked ? (
+          <Tag label="Pro" icon="lock-closed" tone="accent" />
+        ) : (
+          <Icon name="chevron-forward" size={18} tone="muted" />
+        )
+      }
+      style={styles.row}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: 52 } });
