@@ -17,7 +17,9 @@ export async function migrateDatabase(connection: Connection): Promise<void> {
       `Database version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
     );
   }
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // The journal mode is stored in the file, so opening an existing one needs no write.
+  if (storedVersion === 0) await connection.execAsync('PRAGMA journal_mode = WAL');
+  await connection.execAsync('PRAGMA foreign_keys = ON');
   for (const [index, migration] of MIGRATIONS.entries()) {
     const version = index + 1;
     if (version <= storedVersion) continue;

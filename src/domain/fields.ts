@@ -1,5 +1,5 @@
 import { parseHex } from './color/hex';
-import { MAX_TEXT_LENGTHS } from './inputLimits';
+import { isStorableText, MAX_TEXT_LENGTHS } from './inputLimits';
 import { acceptValue, rejectValue, type Parsed } from './parsing';
 import { parsePositiveSkeins, parseSkeins } from './quantity';
 import {
@@ -30,6 +30,7 @@ function parseOptionalText(input: string, fieldName: TextFieldName): Parsed<stri
   const maxLength = MAX_TEXT_LENGTHS[fieldName];
   if (text.length > maxLength)
     return rejectValue(`Use at most ${formatNumber(maxLength)} characters.`);
+  if (!isStorableText(text)) return rejectValue('This has a character that can’t be saved.');
   return acceptValue(text === '' ? null : text);
 }
 

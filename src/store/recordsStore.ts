@@ -60,13 +60,13 @@ export function createRecordsStore(
     },
 
     undoLastChange() {
-      const { undoOffer } = get();
+      const { undoOffer, records } = get();
       return enqueueWrite(async (connection) => {
         // A second tap, or a change queued ahead of this one, has superseded the offer.
-        if (!undoOffer || undoOffer !== get().undoOffer) return;
+        if (!undoOffer || records !== get().records) return;
         const changes = reverseChanges(undoOffer.changes);
         await commitChanges(connection, changes);
-        set({ records: applyChanges(get().records, changes), undoOffer: null });
+        set({ records: applyChanges(records, changes), undoOffer: null });
       });
     },
 

@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from '../collections';
 import { deltaE00 } from '../color/deltaE00';
 import { convertHexToLab, getStoredLab } from '../color/lab';
-import { MAX_SKEINS, MAX_TEXT_LENGTHS } from '../inputLimits';
+import { isStorableText, MAX_SKEINS, MAX_TEXT_LENGTHS } from '../inputLimits';
 import { formatSkeins } from '../quantity';
 import type { Records, Thread, ThreadIdentity } from '../records';
 import { estimateSkeins, type EstimateSettings } from '../skeinEstimate';
@@ -40,9 +40,9 @@ const MIN_CONFLICT_DISTANCE = 10;
 
 function findColorConflict(
   inputHex: string | undefined,
-  { thread, reference }: ResolvedThread,
+  { storedHex, reference }: ResolvedThread,
 ): ImportEntry['colorConflict'] {
-  if (thread || !inputHex || !reference || inputHex === reference.hex) return null;
+  if (storedHex || !inputHex || !reference || inputHex === reference.hex) return null;
   const distance = deltaE00(convertHexToLab(inputHex), getStoredLab(reference));
   return distance >= MIN_CONFLICT_DISTANCE ? { inputHex, referenceHex: reference.hex } : null;
 }
@@ -54,7 +54,8 @@ function sumSkeins(
 ): Pick<ImportEntry, 'skeins' | 'isEstimate'> {
   const statedSkeins = sumBy(rows, (row) => row.skeins ?? (row.usage ? 0 : 1));
   const usages = rows.flatMap((row) => (row.skeins === null && row.usage ? [row.usage] : []));
-  if (usages.length === 0) return { skeins: statedSkeins, isEstimate: false };
+  const hasStitches = usages.some((usage) => usage.crossCount + usage.fixedStrandCrossCount > 0);
+  if (!hasStitches) return { skeins: statedSkeins, isEstimate: false };
   const totalUsage = {
     crossCount: sumBy(usages, (usage) => usage.crossCount),
     fixedStrandCrossCount: sumBy(usages, (usage) => usage.fixedStrandCrossCount),
@@ -76,7 +77,7 @@ function createEntry(
   const inputHex = rows.find((row) => row.hex !== null)?.hex ?? undefined;
   // A pattern prefers the reference color, so that one stash is compared on one scale.
   const defaultHex = isStock
-    ? (inputHex ?? storedHex ?? reference?.hex)
+    ? (storedHex ?? inputHex ?? reference?.hex)
     : (storedHex ?? reference?.hex ?? inputHex);
   return {
     ...identity,
@@ -92,6 +93,8 @@ function createEntry(
 
 function findSkipReason(entry: ImportEntry, purpose: ImportPurpose): string | null {
   if (entry.skeins > MAX_SKEINS) return `It adds up to more than ${formatSkeins(MAX_SKEINS)}.`;
+  const texts = [entry.key, entry.name, entry.dyeLot, entry.notes];
+  if (!texts.every(isStorableText)) return 'It has a character that can’t be saved.';
   if (purpose === 'pattern') return entry.skeins === 0 ? 'It needs no skeins.' : null;
   const isTooLong =
     (entry.dyeLot?.length ?? 0) > MAX_TEXT_LENGTHS.dyeLot ||
