@@ -70,12 +70,8 @@ export async function createSqliteConnection(bytes) {
       }
     },
 
-    /** Returns the database file. sql.js reopens it to export, which resets `foreign_keys`. */
     async serializeAsync() {
-      const [{ foreign_keys: foreignKeys }] = executeStatement('PRAGMA foreign_keys', []);
-      const fileBytes = database.export();
-      database.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
-      return fileBytes;
+      return database.export();
     },
 
     async closeAsync() {
