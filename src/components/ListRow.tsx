@@ -84,6 +84,16 @@ export function RowCard({
   );
 }
 
+/** The buttons under a row, on the side that a thumb reaches. */
+export function RowActions({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row shouldWrap style={styles.actions}>
+      {children}
+    </Row>
+  );
+}
+
 const useStyles = defineStyles((palette) => ({
   // With large text, `trailing` wraps onto its own line instead of squeezing the lines.
   row: {
@@ -95,6 +105,7 @@ const useStyles = defineStyles((palette) => ({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
+  actions: { justifyContent: 'flex-end' },
   lines: { flexGrow: 1, flexBasis: '40%' },
   card: {
     marginBottom: SPACING.sm,

@@ -47,3 +47,12 @@ export function memoizeByIdentity<Argument extends object, Result>(
     return result;
   };
 }
+
+/** Returns at most `maxCount` of `items`, taken at even intervals. */
+export function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+  const count = Math.min(items.length, maxCount);
+  return Array.from(
+    { length: count },
+    (_, index) => items[Math.floor((index * items.length) / count)],
+  ).filter((item) => item !== undefined);
+}

@@ -14,7 +14,8 @@ export const COLOR_TILE_MARGIN = 3;
 interface ColorTileProps extends TouchableProps {
   readonly hex: string;
   readonly code: string;
-  readonly caption: string;
+  readonly caption?: string;
+  readonly ownedSkeins?: number;
   /** Undefined unless the tile is a checkbox. */
   readonly isSelected: boolean | undefined;
 }
@@ -23,6 +24,7 @@ export function ColorTile({
   hex,
   code,
   caption,
+  ownedSkeins,
   isSelected,
   ...touchableProps
 }: ColorTileProps): ReactNode {
@@ -35,13 +37,20 @@ export function ColorTile({
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <Swatch hex={hex} style={styles.swatch} />
-      <Row gap="xs" isSpaceBetween style={styles.text}>
+      <Row gap="xs" isSpaceBetween shouldWrap style={styles.text}>
         <AppText variant="chip">{code}</AppText>
         {isSelected !== undefined && <CheckMark isChecked={isSelected} size={16} />}
+        {isSelected === undefined && (
+          <AppText variant="label" tone="primary">
+            ×{ownedSkeins}
+          </AppText>
+        )}
       </Row>
-      <AppText variant="label" tone="muted" style={styles.text}>
-        {caption}
-      </AppText>
+      {caption && (
+        <AppText variant="label" tone="muted" style={styles.text}>
+          {caption}
+        </AppText>
+      )}
     </Touchable>
   );
 }
@@ -58,5 +67,5 @@ const useStyles = defineStyles((palette) => ({
   },
   selectedTile: { borderColor: palette.primary },
   swatch: { aspectRatio: 1.15, marginBottom: SPACING.xs, borderRadius: RADII.sm },
-  text: { paddingHorizontal: 3 },
+  text: { paddingHorizontal: 1 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { defineStyles } from '../../hooks/defineStyles';
@@ -9,9 +9,13 @@ interface SwatchProps {
   readonly style: StyleProp<ViewStyle>;
 }
 
-export function Swatch({ hex, style }: SwatchProps): ReactNode {
+export function Swatch({ hex, style, children }: PropsWithChildren<SwatchProps>): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.swatch, hex ? { backgroundColor: hex } : styles.empty, style]} />;
+  return (
+    <View style={[styles.swatch, hex ? { backgroundColor: hex } : styles.empty, style]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = defineStyles((palette) => ({

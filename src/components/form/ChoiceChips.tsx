@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
@@ -20,7 +20,9 @@ export function ChipGroup({
       <AppText variant="chip" tone="muted">
         {label}
       </AppText>
-      <Row shouldWrap>{children}</Row>
+      <Row shouldWrap style={styles.chips}>
+        {children}
+      </Row>
     </View>
   );
 }
@@ -54,3 +56,6 @@ export function ChoiceChips<Value extends string>({
     </ChipGroup>
   );
 }
+
+// Each chip's touch target already separates the lines.
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -10,7 +10,7 @@ const CONTROLS = [
   { name: 'marginPercent', label: 'Margin', unit: '%', range: { min: 0, max: 100, step: 5 } },
 ] as const;
 
-interface EstimateControlsProps {
+export interface EstimateControlsProps {
   readonly settings: EstimateSettings;
   readonly onChange: (patch: Partial<EstimateSettings>) => void;
 }

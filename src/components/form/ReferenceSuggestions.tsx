@@ -10,9 +10,7 @@ export function getReferenceColorHint({
   code,
   hex,
 }: Pick<ReferenceColor, 'brand' | 'code' | 'hex'>): string | undefined {
-  return findReferenceColor(brand, code)?.hex === hex
-    ? 'Approximate reference color. Change it if your skein differs.'
-    : undefined;
+  return findReferenceColor(brand, code)?.hex === hex ? 'Approximate reference color' : undefined;
 }
 
 interface ReferenceSuggestionsProps {

@@ -15,6 +15,8 @@ export const COLOR_FAMILIES = [
 ] as const;
 export type ColorFamily = (typeof COLOR_FAMILIES)[number];
 
+const LIGHTNESS_RANGE = 101;
+
 /** Classifies by HSV hue, and separates light from dark and vivid from dull in CIELAB. */
 export const getColorFamily = memoizeByIdentity((color: StoredColor): ColorFamily => {
   const { hue } = convertHexToHsv(color.hex);
@@ -35,3 +37,8 @@ export const getColorFamily = memoizeByIdentity((color: StoredColor): ColorFamil
   const isMagenta = hue >= 322 && hue < 345;
   return lightness > (isMagenta ? 42 : 56) ? 'pink' : 'red';
 });
+
+/** Returns a number that sorts by family, and within a family from light to dark. */
+export function getColorSortKey(color: StoredColor): number {
+  return COLOR_FAMILIES.indexOf(getColorFamily(color)) * LIGHTNESS_RANGE - color.labL;
+}

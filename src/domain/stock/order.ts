@@ -1,5 +1,5 @@
 import { memoizeByIdentity, sortBy } from '../collections';
-import { COLOR_FAMILIES, getColorFamily } from '../color/family';
+import { getColorSortKey } from '../color/family';
 import type { Records, Thread, ThreadIdentity } from '../records';
 import { normalizeText } from '../threadKey';
 
@@ -7,7 +7,6 @@ export const STOCK_ORDERS = ['code', 'color', 'recent'] as const;
 export type StockOrder = (typeof STOCK_ORDERS)[number];
 
 const PADDED_NUMBER_LENGTH = 12;
-const LIGHTNESS_RANGE = 101;
 
 /** Returns a string that sorts by brand, then naturally by code: 3, 30, 310, 3713, B5200. */
 export const getCodeSortKey = memoizeByIdentity(({ brand, code }: ThreadIdentity): string => {
@@ -22,10 +21,7 @@ export const listThreadsByCode = memoizeByIdentity(
 );
 
 const listThreadsByColor = memoizeByIdentity((threads: Records['threads']): readonly Thread[] =>
-  sortBy(
-    listThreadsByCode(threads),
-    (thread) => COLOR_FAMILIES.indexOf(getColorFamily(thread)) * LIGHTNESS_RANGE - thread.labL,
-  ),
+  sortBy(listThreadsByCode(threads), getColorSortKey),
 );
 
 const listThreadsByRecency = memoizeByIdentity((threads: Records['threads']): readonly Thread[] =>

@@ -1,3 +1,4 @@
+import { sortBy } from '../collections';
 import type { Records } from '../records';
 import { findKnownBrand, KNOWN_BRANDS } from '../reference/brands';
 import {
@@ -7,6 +8,7 @@ import {
 } from '../reference/referenceColors';
 import { normalizeText } from '../threadKey';
 import { listBrandGroups } from './groups';
+import { getCodeSortKey } from './order';
 import { createTextMatcher } from './search';
 
 const MAX_SUGGESTIONS = 8;
@@ -27,17 +29,22 @@ export function suggestBrands(records: Records, text: string): string[] {
   return brands.slice(0, MAX_SUGGESTIONS);
 }
 
-/** Suggests reference colors of `brand` whose code or name matches `text`, an exact code first. */
+/**
+ * Suggests reference colors of `brand` for `text`: the exact code, then codes that start with it,
+ * then other matches of the code or name, the shortest name first.
+ */
 export function suggestReferenceColors(brand: string, text: string): ReferenceColor[] {
-  if (text.trim() === '') return [];
-  const exactMatch = findReferenceColor(brand, text);
+  const query = normalizeText(text);
+  if (query === '') return [];
   const knownBrand = findKnownBrand(brand);
-  const isTextMatch = createTextMatcher(text);
-  const otherMatches = listReferenceColors().filter(
-    (color) =>
-      color !== exactMatch &&
-      (brand.trim() === '' || color.brand === knownBrand) &&
-      isTextMatch(color),
-  );
-  return (exactMatch ? [exactMatch, ...otherMatches] : otherMatches).slice(0, MAX_SUGGESTIONS);
+  const matches = listReferenceColors()
+    .filter((color) => brand.trim() === '' || color.brand === knownBrand)
+    .filter(createTextMatcher(query));
+  const prefixMatches = matches.filter((color) => normalizeText(color.code).startsWith(query));
+  const rankedMatches = new Set([
+    findReferenceColor(brand, text),
+    ...sortBy(prefixMatches, getCodeSortKey),
+    ...sortBy(matches, (color) => color.name.length),
+  ]);
+  return [...rankedMatches].filter((color) => color !== undefined).slice(0, MAX_SUGGESTIONS);
 }

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/form/ChoiceChips';
-import { Screen } from '../../components/layout/Screen';
 import { combineCounts, importStock, type CountMode } from '../../domain/import/commands';
 import { planImport, type ImportEntry } from '../../domain/import/importPlan';
 import type { ThreadRow } from '../../domain/import/importRow';
@@ -14,9 +13,9 @@ import { useRecords } from '../../hooks/useStoreState';
 import type { ScreenProps } from '../../navigation/routes';
 import { ColorCardSheet } from './ColorCardSheet';
 import { FreeLimitNotice } from './FreeLimitNotice';
-import { ImportFooter } from './ImportFooter';
 import { ImportInputCard } from './ImportInputCard';
-import { ImportPreview, type EntryCategory } from './ImportPreview';
+import { ImportScreen } from './ImportScreen';
+import type { EntryCategory } from './previewSections';
 import { useImportForm } from './useImportForm';
 import { useImportSave } from './useImportSave';
 
@@ -89,7 +88,7 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>): ReactNode
     estimateSettings: DEFAULT_ESTIMATE_SETTINGS,
     chosenColors: form.chosenColors,
   });
-  const { summary, saveImport } = useImportSave(plan);
+  const saveImport = useImportSave(plan);
 
   async function addToStock(): Promise<void> {
     const result = await saveImport(importStock(plan.entries, countMode));
@@ -99,53 +98,41 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>): ReactNode
   }
 
   return (
-    <Screen
+    <ImportScreen
       title="Add many"
-      isEditor
-      footer={
-        <ImportFooter
-          label="Add to stock"
-          summary={summary}
-          isReading={form.isReading}
-          onSave={addToStock}
-        />
-      }
+      saveLabel="Add to stock"
+      form={form}
+      plan={plan}
+      categories={CATEGORIES}
+      describeEntry={(entry) => describeEntry(entry, countMode)}
+      onSave={addToStock}
     >
-      <ImportPreview
-        plan={plan}
-        categories={CATEGORIES}
-        describeEntry={(entry) => describeEntry(entry, countMode)}
-        onChooseColor={form.chooseColor}
+      <ImportInputCard
+        form={form}
+        placeholder="310, 321 x2, B5200, Ecru"
+        hint="Type or paste codes, or cells from a spreadsheet."
       >
-        <ImportInputCard
-          form={form}
-          placeholder="310, 321 x2, B5200, Ecru"
-          hint="Type or paste codes, or cells from a spreadsheet."
-        >
-          <Button
-            label={
-              cardColors.length > 0 ? `DMC color card (${cardColors.length})` : 'DMC color card'
-            }
-            icon="apps-outline"
-            variant="soft"
-            isCompact
-            shouldGrow
-            onPress={() => setIsCardOpen(true)}
+        <Button
+          label={cardColors.length > 0 ? `DMC color card (${cardColors.length})` : 'DMC color card'}
+          icon="apps-outline"
+          variant="soft"
+          isCompact
+          shouldGrow
+          onPress={() => setIsCardOpen(true)}
+        />
+      </ImportInputCard>
+      {plan.entries.some((entry) => entry.thread) && (
+        <Card>
+          <ChoiceChips
+            label="When you already own a thread"
+            options={COUNT_MODES}
+            value={countMode}
+            getOptionLabel={(mode) => COUNT_MODE_LABELS[mode]}
+            onChange={setCountMode}
           />
-        </ImportInputCard>
-        {plan.entries.some((entry) => entry.thread) && (
-          <Card>
-            <ChoiceChips
-              label="When you already own a thread"
-              options={COUNT_MODES}
-              value={countMode}
-              getOptionLabel={(mode) => COUNT_MODE_LABELS[mode]}
-              onChange={setCountMode}
-            />
-          </Card>
-        )}
-        <FreeLimitNotice records={records} plan={plan} />
-      </ImportPreview>
+        </Card>
+      )}
+      <FreeLimitNotice records={records} plan={plan} />
       {isCardOpen && (
         <ColorCardSheet
           records={records}
@@ -154,6 +141,6 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>): ReactNode
           onClose={() => setIsCardOpen(false)}
         />
       )}
-    </Screen>
+    </ImportScreen>
   );
 }

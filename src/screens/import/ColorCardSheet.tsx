@@ -105,7 +105,7 @@ export function ColorCardSheet({
               aria-label={`${formatThreadLabel(color)}, ${color.name}${isOwned ? ', in stock' : ''}`}
               hex={color.hex}
               code={color.code}
-              caption={isOwned ? 'In stock' : ''}
+              caption={isOwned ? 'In stock' : undefined}
               isSelected={selectedColors.includes(color)}
               onPress={() => onChange(toggleItem(selectedColors, color))}
             />

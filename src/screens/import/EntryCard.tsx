@@ -8,8 +8,7 @@ import { Bobbin } from '../../components/color/Bobbin';
 import { ColorPair } from '../../components/color/ColorPair';
 import { Swatch } from '../../components/color/Swatch';
 import { TrailingFigure } from '../../components/Figures';
-import { Row } from '../../components/layout/Flex';
-import { ListRow, RowCard } from '../../components/ListRow';
+import { ListRow, RowActions, RowCard } from '../../components/ListRow';
 import type { ImportEntry } from '../../domain/import/importPlan';
 import { formatThreadLabel } from '../../domain/threadKey';
 import { RADII } from '../../theme/metrics';
@@ -67,7 +66,7 @@ export function EntryCard({
           </AppText>
         )}
       </ListRow>
-      <Row shouldWrap>
+      <RowActions>
         {hex === null && (
           <Button
             label="Pick a color"
@@ -88,7 +87,7 @@ export function EntryCard({
             onPress={() => onChooseColor(key, optionHex)}
           />
         ))}
-      </Row>
+      </RowActions>
     </RowCard>
   );
 }

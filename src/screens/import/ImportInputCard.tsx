@@ -28,17 +28,21 @@ export function ImportInputCard({
   const { file, isReading, source } = form;
   return (
     <Card>
-      <Row shouldWrap>
-        {children}
-        <Button
-          label="Choose file"
-          icon="document-outline"
-          variant="soft"
-          isCompact
-          shouldGrow
-          onPress={form.chooseFile}
-        />
-      </Row>
+      {(!file || children) && (
+        <Row shouldWrap>
+          {children}
+          {!file && (
+            <Button
+              label="Choose file"
+              icon="document-outline"
+              variant="soft"
+              isCompact
+              shouldGrow
+              onPress={form.chooseFile}
+            />
+          )}
+        </Row>
+      )}
       {file ? (
         <ListRow
           title={file.name}

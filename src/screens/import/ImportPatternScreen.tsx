@@ -2,9 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { CheckboxRow } from '../../components/form/CheckboxRow';
-import { EstimateControls } from '../../components/form/EstimateControls';
 import { TextField } from '../../components/form/TextField';
-import { Screen } from '../../components/layout/Screen';
 import { PROJECT_FIELDS } from '../../domain/fields';
 import { importPattern, type PatternTarget } from '../../domain/import/commands';
 import { planImport } from '../../domain/import/importPlan';
@@ -13,9 +11,9 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useRecords } from '../../hooks/useStoreState';
 import type { ScreenProps } from '../../navigation/routes';
-import { ImportFooter } from './ImportFooter';
+import { EstimateCard } from './EstimateCard';
 import { ImportInputCard } from './ImportInputCard';
-import { ImportPreview } from './ImportPreview';
+import { ImportScreen } from './ImportScreen';
 import { createPatternCategories, describeAvailability } from './patternCategories';
 import { useImportForm } from './useImportForm';
 import { useImportSave } from './useImportSave';
@@ -50,7 +48,7 @@ export function ImportPatternScreen({
     estimateSettings,
     chosenColors: form.chosenColors,
   });
-  const { summary, saveImport } = useImportSave(plan);
+  const saveImport = useImportSave(plan);
 
   function parseTarget(): PatternTarget | null {
     if (project) return { projectId: project.id };
@@ -71,48 +69,36 @@ export function ImportPatternScreen({
   }
 
   return (
-    <Screen
+    <ImportScreen
       title={project ? 'Add many' : 'Import pattern'}
-      isEditor
-      footer={
-        <ImportFooter
-          label={project ? 'Add to project' : 'Create project'}
-          summary={summary}
-          isReading={form.isReading}
-          onSave={savePattern}
-        />
-      }
+      saveLabel={project ? 'Add to project' : 'Create project'}
+      form={form}
+      plan={plan}
+      categories={createPatternCategories(records)}
+      describeEntry={(entry) => describeAvailability(records, entry)}
+      onSave={savePattern}
     >
-      <ImportPreview
-        plan={plan}
-        categories={createPatternCategories(records)}
-        describeEntry={(entry) => describeAvailability(records, entry)}
-        onChooseColor={form.chooseColor}
-      >
-        <ImportInputCard
-          form={form}
-          placeholder={'310 x2, 321, 3865 x0.5'}
-          hint="Choose an OXS or CSV file, or paste the pattern’s key with its skeins or stitch counts."
+      <ImportInputCard
+        form={form}
+        placeholder="310 x2, 321, 3865 x0.5"
+        hint="Choose an OXS or CSV file, or paste the pattern’s key with its skeins or stitch counts."
+      />
+      {plan.entries.length > 0 && canReserve && (
+        <Card>
+          {!project && <TextField label="Name" isRequired {...nameForm.bindField('name')} />}
+          <CheckboxRow
+            label="Reserve what is available"
+            isChecked={shouldReserve}
+            onChange={setShouldReserve}
+          />
+        </Card>
+      )}
+      {plan.entries.some((entry) => entry.isEstimate) && (
+        <EstimateCard
+          settings={estimateSettings}
+          onChange={(patch) => setSettingOverrides({ ...settingOverrides, ...patch })}
         />
-        {plan.entries.length > 0 && canReserve && (
-          <Card>
-            {!project && <TextField label="Name" isRequired {...nameForm.bindField('name')} />}
-            <CheckboxRow
-              label="Reserve what is available"
-              isChecked={shouldReserve}
-              onChange={setShouldReserve}
-            />
-          </Card>
-        )}
-        {plan.entries.some((entry) => entry.isEstimate) && (
-          <Card title="Skein estimates" icon="calculator-outline">
-            <EstimateControls
-              settings={estimateSettings}
-              onChange={(patch) => setSettingOverrides({ ...settingOverrides, ...patch })}
-            />
-          </Card>
-        )}
-      </ImportPreview>
-    </Screen>
+      )}
+    </ImportScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ImportEntry } from '../../domain/import/importPlan';
 import type { Records } from '../../domain/records';
 import { getAvailableSkeins, getReservedSkeins } from '../../domain/stock/counts';
-import type { EntryCategory } from './ImportPreview';
+import type { EntryCategory } from './previewSections';
 
 export function createPatternCategories(records: Records): EntryCategory[] {
   const getCoverage = ({ key, skeins }: ImportEntry): number =>

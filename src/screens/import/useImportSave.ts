@@ -4,26 +4,21 @@ import { formatCount, formatNumber } from '../../domain/textFormat';
 import { useDispatchCommand, type DispatchResult } from '../../hooks/useDispatchCommand';
 import { useStatusMessages, WRITE_FAILURE_MESSAGE } from '../../hooks/useStatusMessages';
 
-interface ImportSave {
-  /** Says what saving includes and omits. Null if there is nothing to save. */
-  readonly summary: string | null;
-  readonly saveImport: <Value>(command: Command<Value>) => Promise<DispatchResult<Value> | null>;
-}
-
-export function useImportSave({ entries }: ImportPlan): ImportSave {
-  const dispatchCommand = useDispatchCommand();
-  const { runTask } = useStatusMessages();
-  const savableCount = entries.filter((entry) => entry.hex !== null).length;
-  const omittedCount = entries.length - savableCount;
+function describeImport({ entries }: ImportPlan): string {
+  const omittedCount = entries.filter((entry) => entry.hex === null).length;
   const omission =
     omittedCount > 0 ? `, leaving out ${formatNumber(omittedCount)} with no color` : '';
-  const summary = `${formatCount(savableCount, 'thread')}${omission}`;
+  return `Imported ${formatCount(entries.length - omittedCount, 'thread')}${omission}`;
+}
 
-  return {
-    summary: savableCount > 0 ? summary : null,
-    saveImport: (command) =>
-      runTask({ progressText: 'Saving…', failureText: WRITE_FAILURE_MESSAGE }, () =>
-        dispatchCommand(command, { describeChange: () => `Imported ${summary}` }),
-      ),
-  };
+/** Returns a function that dispatches the command that saves `plan`, with progress and Undo. */
+export function useImportSave(
+  plan: ImportPlan,
+): <Value>(command: Command<Value>) => Promise<DispatchResult<Value> | null> {
+  const dispatchCommand = useDispatchCommand();
+  const { runTask } = useStatusMessages();
+  return (command) =>
+    runTask({ progressText: 'Saving…', failureText: WRITE_FAILURE_MESSAGE }, () =>
+      dispatchCommand(command, { describeChange: () => describeImport(plan) }),
+    );
 }

@@ -3,6 +3,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ColorStripes } from '../../components/color/ColorStripes';
 import { Icon } from '../../components/Icon';
+import { sampleEvenly, sortBy } from '../../domain/collections';
+import { getColorSortKey } from '../../domain/color/family';
+import { createStoredColor } from '../../domain/color/lab';
 import type { RequirementRow } from '../../domain/projects/queries';
 import { defineStyles } from '../../hooks/defineStyles';
 
@@ -21,7 +24,10 @@ export function ProjectMosaic({
   style,
 }: ProjectMosaicProps): ReactNode {
   const styles = useStyles();
-  const colors = rows.map((row) => row.requirement);
+  const sampledColors = sampleEvenly(rows, maxColumnCount * maxRowCount).map((row) =>
+    createStoredColor(row.requirement.hex),
+  );
+  const colors = sortBy(sampledColors, getColorSortKey);
   const rowCount = Math.min(maxRowCount, Math.ceil(colors.length / maxColumnCount));
   const getRowStart = (rowIndex: number): number =>
     Math.ceil((rowIndex * colors.length) / rowCount);
@@ -33,7 +39,7 @@ export function ProjectMosaic({
         <ColorStripes
           key={index}
           colors={colors.slice(getRowStart(index), getRowStart(index + 1))}
-          maxStripeCount={maxColumnCount}
+
           style={styles.row}
         />
       ))}

@@ -4,8 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Bobbin } from '../../components/color/Bobbin';
-import { Row } from '../../components/layout/Flex';
-import { ListRow, RowCard } from '../../components/ListRow';
+import { ListRow, RowActions, RowCard } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import type { Requirement } from '../../domain/records';
 import { formatThreadLabel } from '../../domain/threadKey';
@@ -64,7 +63,7 @@ export const RequirementCard = memo(function RequirementCard({
           tone="muted"
         >{`${neededSkeins} needed · ${reservedSkeins} reserved · ${consumedSkeins} consumed`}</AppText>
       </ListRow>
-      <Row shouldWrap>
+      <RowActions>
         {buttons
           .filter((button) => button.isVisible)
           .map(({ action, label }) => (
@@ -77,7 +76,7 @@ export const RequirementCard = memo(function RequirementCard({
               onPress={() => onRequest({ action, requirement })}
             />
           ))}
-      </Row>
+      </RowActions>
     </RowCard>
   );
 });

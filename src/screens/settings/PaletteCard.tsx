@@ -42,7 +42,7 @@ export function PaletteCard(): ReactNode {
               isSelected={PALETTES[name] === currentPalette}
               onPress={() => choosePalette(name)}
             >
-              <ColorStripes colors={colors} maxStripeCount={colors.length} style={styles.sample} />
+              <ColorStripes colors={colors} style={styles.sample} />
               <AppText variant="chip">{name}</AppText>
             </ChoiceTile>
           );

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import type { PressHandler } from '../../components/Touchable';
+import { defineStyles } from '../../hooks/defineStyles';
+import { SPACING } from '../../theme/metrics';
 
 interface SettingsRowProps {
   readonly label: string;
@@ -24,6 +25,7 @@ export function SettingsRow({
   isLocked,
   isDestructive,
 }: SettingsRowProps): ReactNode {
+  const styles = useStyles();
   const tone = isDestructive ? 'danger' : undefined;
   return (
     <ListRow
@@ -46,4 +48,6 @@ export function SettingsRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52 } });
+const useStyles = defineStyles((palette) => ({
+  row: { minHeight: 52, paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: palette.fill },
+}));

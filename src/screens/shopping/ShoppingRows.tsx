@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { ListHeader, ListSectionTitle, VirtualList } from '../../components/layout/VirtualList';
+import { SectionTitle, type SectionTitleProps } from '../../components/Card';
+import { ListHeader, VirtualList } from '../../components/layout/VirtualList';
 import { SubstituteSheet } from '../../components/sheets/SubstituteSheet';
 import { findSubstitutes } from '../../domain/projects/substitutes';
 import { listProjectNames, type Records } from '../../domain/records';
@@ -9,49 +10,55 @@ import {
   groupRowsByBrand,
   listActiveNeeds,
   listUnreservedNeeds,
+  type ShoppingList,
   type ShoppingRow,
 } from '../../domain/shopping/shoppingList';
 import { findThreadName } from '../../domain/stock/identity';
 import { formatCount, formatNameList } from '../../domain/textFormat';
-import { HeldSkeinsCard } from './HeldSkeinsCard';
-import { ShoppingCard } from './ShoppingCard';
+import { GroupSegment, type SegmentPosition } from './GroupSegment';
+import { HeldSkeinsRow } from './HeldSkeinsRow';
+import { PurchaseRow } from './PurchaseRow';
 import { ShoppingSummary } from './ShoppingSummary';
 
-type ListItem =
-  | { readonly kind: 'brand' | 'heldTitle'; readonly title: string; readonly rowCount: number }
-  | { readonly kind: 'purchase' | 'held'; readonly row: ShoppingRow };
+type RowKind = 'purchase' | 'held';
 
-function createListItems(records: Records): ListItem[] {
-  const { rows, heldRows } = getShoppingList(records);
-  const items: ListItem[] = [];
-  for (const group of groupRowsByBrand(rows)) {
-    items.push({ kind: 'brand', title: group.brand, rowCount: group.rows.length });
-    for (const row of group.rows) items.push({ kind: 'purchase', row });
-  }
-  if (heldRows.length > 0)
-    items.push({ kind: 'heldTitle', title: 'Held by other projects', rowCount: heldRows.length });
-  for (const row of heldRows) items.push({ kind: 'held', row });
-  return items;
+type ListItem = { readonly key: string; readonly position: SegmentPosition } & (
+  | { readonly kind: 'header'; readonly heading: SectionTitleProps }
+  | { readonly kind: RowKind; readonly row: ShoppingRow }
+);
+
+function createGroupItems(kind: RowKind, title: string, rows: readonly ShoppingRow[]): ListItem[] {
+  if (rows.length === 0) return [];
+  const icon = kind === 'purchase' ? 'pricetag-outline' : 'bookmark-outline';
+  const heading = { title, icon, detail: formatCount(rows.length, 'color') } as const;
+  const rowItems = rows.map((row, index): ListItem => ({
+    key: `${kind} ${row.requirement.key}`,
+    position: index === rows.length - 1 ? 'last' : 'middle',
+    kind,
+    row,
+  }));
+  return [
+    { key: `header ${kind} ${title}`, position: 'header', kind: 'header', heading },
+    ...rowItems,
+  ];
+}
+
+function createListItems({ rows, heldRows }: ShoppingList): ListItem[] {
+  return groupRowsByBrand(rows)
+    .flatMap((group) => createGroupItems('purchase', group.brand, group.rows))
+    .concat(createGroupItems('held', 'Held by other projects', heldRows));
 }
 
 export function ShoppingRows({ records }: { readonly records: Records }): ReactNode {
   const [substituteKey, setSubstituteKey] = useState<string | null>(null);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if ('title' in item) {
-      return (
-        <ListSectionTitle
-          title={item.title}
-          icon={item.kind === 'brand' ? 'pricetag-outline' : 'bookmark-outline'}
-          detail={formatCount(item.rowCount, 'color')}
-        />
-      );
-    }
-    if (item.kind === 'held') return <HeldSkeinsCard records={records} row={item.row} />;
+  function renderContent(item: ListItem): ReactNode {
+    if (item.kind === 'header') return <SectionTitle {...item.heading} />;
+    if (item.kind === 'held') return <HeldSkeinsRow records={records} row={item.row} />;
     const { requirement, skeins } = item.row;
     const { key } = requirement;
     return (
-      <ShoppingCard
+      <PurchaseRow
         requirement={requirement}
         skeins={skeins}
         name={findThreadName(records, requirement)}
@@ -68,17 +75,17 @@ export function ShoppingRows({ records }: { readonly records: Records }): ReactN
   return (
     <>
       <VirtualList
-        data={createListItems(records)}
-        keyExtractor={(item) =>
-          `${item.kind} ${'title' in item ? item.title : item.row.requirement.key}`
-        }
+        data={createListItems(getShoppingList(records))}
+        keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         ListHeaderComponent={
           <ListHeader>
             <ShoppingSummary records={records} />
           </ListHeader>
         }
-        renderItem={renderItem}
+        renderItem={({ item }) => (
+          <GroupSegment position={item.position}>{renderContent(item)}</GroupSegment>
+        )}
       />
       {substituteKey !== null && (
         <SubstituteSheet

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ColorStripes } from '../../components/color/ColorStripes';
 import { Row } from '../../components/layout/Flex';
 import { Touchable } from '../../components/Touchable';
+import { sampleEvenly } from '../../domain/collections';
 import type { Thread } from '../../domain/records';
 import { formatCount } from '../../domain/textFormat';
 import { defineStyles } from '../../hooks/defineStyles';
@@ -34,8 +35,7 @@ export function StashBar({ label, threads, fullWidthCount, onPress }: StashBarPr
         </AppText>
       </Row>
       <ColorStripes
-        colors={threads}
-        maxStripeCount={Math.ceil(fraction * FULL_WIDTH_STRIPE_COUNT)}
+        colors={sampleEvenly(threads, Math.ceil(fraction * FULL_WIDTH_STRIPE_COUNT))}
         style={[styles.bar, { width: `${fraction * 100}%` }]}
       />
     </Touchable>

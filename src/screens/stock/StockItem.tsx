@@ -60,7 +60,8 @@ export const StockItem = memo(function StockItem({
         {...touchableProps}
         hex={thread.hex}
         code={thread.code}
-        caption={`${thread.brand} ×${ownedSkeins}`}
+        caption={thread.brand}
+        ownedSkeins={ownedSkeins}
         isSelected={isSelected}
       />
     );

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Swatch } from '../../components/color/Swatch';
@@ -32,13 +33,31 @@ export function ThreadFields({
 }: ThreadFieldsProps): ReactNode {
   const { texts, edits } = form;
   const codeField = form.bindField('code');
-  const selectByCode = ({ brand, code }: ReferenceColor): void => form.setTexts({ brand, code });
-  const selectByName = ({ brand, code, name }: ReferenceColor): void =>
-    form.setTexts({ brand, code, name });
+  const previewHex = normalizeHex(texts.hex);
+
+  // Autofill skips a field that the user has emptied, so a chosen suggestion fills those itself.
+  const selectByCode = ({ brand, code, name, hex }: ReferenceColor): void =>
+    form.setTexts({
+      brand,
+      code,
+      ...(edits.name === '' && { name }),
+      ...(edits.hex === '' && { hex }),
+    });
+
+  function selectByName(color: ReferenceColor): void {
+    selectByCode(color);
+    form.setTexts({ name: color.name });
+  }
 
   return (
     <>
-      <Swatch hex={normalizeHex(texts.hex)} style={styles.preview} />
+      <Swatch hex={previewHex} style={styles.preview}>
+        {!previewHex && (
+          <AppText variant="caption" tone="muted">
+            The color appears here
+          </AppText>
+        )}
+      </Swatch>
       <Card>
         <BrandField isRequired {...form.bindField('brand')} />
         <TextField
@@ -86,4 +105,11 @@ export function ThreadFields({
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 72, borderRadius: RADII.lg } });
+const styles = StyleSheet.create({
+  preview: {
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.lg,
+  },
+});

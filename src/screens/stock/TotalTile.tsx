@@ -30,7 +30,7 @@ export function TotalTile({ label, value, icon, tone, onPress }: TotalTileProps)
       <AppText variant="figure" tone={tone}>
         {formatNumber(value)}
       </AppText>
-      <AppText variant="label" tone="muted">
+      <AppText variant="label" tone="muted" isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -46,7 +46,7 @@ const useStyles = defineStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     alignItems: 'center',
     gap: 2,
     padding: 10,

@@ -13,7 +13,7 @@ import { formatNameList } from '../../domain/textFormat';
 import { formatThreadLabel } from '../../domain/threadKey';
 import { useDispatchCommand } from '../../hooks/useDispatchCommand';
 
-export function HeldSkeinsCard({
+export function HeldSkeinsRow({
   records,
   row,
 }: {
@@ -32,7 +32,6 @@ export function HeldSkeinsCard({
 
   return (
     <ListRow
-      isCard
       title={label}
       subtitle={`${skeinsText} needed for ${formatProjects(listUnreservedNeeds(records, key))}, but reserved for ${formatProjects(inactiveReservations)}.`}
       leading={<Bobbin hex={hex} />}
