@@ -22,7 +22,7 @@ module.exports = defineConfig({
   webServer: externalUrl
     ? undefined
     : {
-        command: `npm run build:web && npx expo serve dev --port ${PORT}`,
+        command: `npm run build:web && npx expo serve dev/dist --port ${PORT}`,
         port: PORT,
         env: EXPO_ENVIRONMENT,
         timeout: 600_000,
