@@ -7,6 +7,7 @@ interface Keyed {
 
 interface IndexEntry<Item> extends Lab {
   readonly chroma: number;
+  readonly sectorMask: number;
   readonly item: Item;
 }
 
@@ -28,8 +29,16 @@ export interface NearestOptions<Item> {
 // Constants of the lower bound on ΔE00. docs/performance.md derives them.
 const MAX_CHROMA_GAIN = 6.5;
 const MIN_ROTATION_FACTOR = 0.133;
-const MIN_ROTATION_FACTOR_WITHOUT_BLUE = 0.999;
+const MIN_ROTATION_FACTOR_WITHOUT_BLUE = 0.98;
 const ROUNDING_TOLERANCE = 1e-9;
+
+/**
+ * Returns one bit for each hue sector, 0° to 180°, 90° to 225° and 325° to 90°, that contains the
+ * color. Two colors that share a sector have a mean hue at least 50° from blue (275°).
+ */
+function getSectorMask({ a, b }: Lab): number {
+  return (b > 0 ? 0b001 : 0) | (a < 0 && b > a ? 0b010 : 0) | (a > 0 && b > -0.7 * a ? 0b100 : 0);
+}
 
 export function createColorIndex<Item extends Keyed>(
   items: Iterable<Item>,
@@ -37,7 +46,14 @@ export function createColorIndex<Item extends Keyed>(
 ): ColorIndex<Item> {
   const entries = Array.from(items, (item) => {
     const lab = getLab(item);
-    return { l: lab.l, a: lab.a, b: lab.b, chroma: getChroma(lab), item };
+    return {
+      l: lab.l,
+      a: lab.a,
+      b: lab.b,
+      chroma: getChroma(lab),
+      sectorMask: getSectorMask(lab),
+      item,
+    };
   });
   return entries.sort((x, y) => x.l - y.l);
 }
@@ -78,6 +94,7 @@ export function findNearest<Item extends Keyed>(
 ): ColorMatch<Item>[] {
   const { l, a, b } = target;
   const chroma = getChroma(target);
+  const sectorMask = getSectorMask(target);
   const maxLightnessScale = Math.max(getLightnessScale(l / 2), getLightnessScale((l + 100) / 2));
   const matches: ColorMatch<Item>[] = [];
   let cutoff = maxDistance;
@@ -100,7 +117,8 @@ export function findNearest<Item extends Keyed>(
     const deltaA = entry.a - a;
     const deltaB = entry.b - b;
     const maxChromaScale = 1 + 0.045 * ((chroma + entry.chroma) / 2 + MAX_CHROMA_GAIN);
-    const factor = b > 0 && entry.b > 0 ? MIN_ROTATION_FACTOR_WITHOUT_BLUE : MIN_ROTATION_FACTOR;
+    const factor =
+      sectorMask & entry.sectorMask ? MIN_ROTATION_FACTOR_WITHOUT_BLUE : MIN_ROTATION_FACTOR;
     const squaredChromaticBound =
       (factor * (deltaA * deltaA + deltaB * deltaB)) / (maxChromaScale * maxChromaScale);
     if (squaredChromaticBound > squaredBudget) continue;
