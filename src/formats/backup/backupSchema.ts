@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { normalizeHex } from '../../domain/color/hex';
-import { MAX_SKEINS, MAX_TEXT_LENGTHS } from '../../domain/inputLimits';
+import { isStorableText, MAX_SKEINS, MAX_TEXT_LENGTHS } from '../../domain/inputLimits';
 import { InputError } from '../../domain/parsing';
 import { isSkeinQuantity, SKEIN_STEP } from '../../domain/quantity';
 import { PROJECT_STATUSES } from '../../domain/records';
@@ -11,12 +11,10 @@ import { BACKUP_FORMAT_VERSION } from './formatVersion';
 const MAX_ID_LENGTH = 128;
 /** Exceeds the longest brand and code after normalization and escaping. */
 const MAX_KEY_LENGTH = 1000;
-/** Matches NUL and lone surrogates, which SQLite does not return unchanged. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 function findTextProblem(text: string, maxLength: number, isRequired: boolean): string | null {
   if (text.length > maxLength) return `expected at most ${formatNumber(maxLength)} characters`;
-  if (UNSTORABLE_CHARACTER_PATTERN.test(text)) return 'contains a character that cannot be saved';
+  if (!isStorableText(text)) return 'contains a character that cannot be saved';
   return isRequired && text.trim() === '' ? 'expected text that is not blank' : null;
 }
 
