@@ -5,7 +5,7 @@ import { defineStyles } from '../hooks/defineStyles';
 import type { Tone } from '../theme/palettes';
 import { TEXT_STYLES, type TextVariant } from '../theme/typography';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   readonly variant?: TextVariant;
   readonly tone?: Tone;
   readonly isCentered?: boolean;

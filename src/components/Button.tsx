@@ -62,6 +62,7 @@ const useStyles = defineStyles((palette) => ({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    flexShrink: 1,
     justifyContent: 'center',
     borderRadius: RADII.md,
   },

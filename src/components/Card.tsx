@@ -14,12 +14,15 @@ export interface SectionTitleProps {
 }
 
 export function SectionTitle({ title, icon, detail }: SectionTitleProps): ReactNode {
+  const styles = useStyles();
   return (
     <Row shouldWrap>
-      {icon && <Icon name={icon} size={18} tone="accent" />}
-      <AppText role="heading" variant="strong">
-        {title}
-      </AppText>
+      <Row style={styles.heading}>
+        {icon && <Icon name={icon} size={18} tone="accent" />}
+        <AppText role="heading" variant="strong">
+          {title}
+        </AppText>
+      </Row>
       {detail && (
         <AppText variant="caption" tone="muted">
           {detail}
@@ -56,6 +59,7 @@ export function NotesCard({ notes }: { readonly notes: string }): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
+  heading: { flexShrink: 1 },
   card: {
     gap: SPACING.md,
     padding: SPACING.lg,

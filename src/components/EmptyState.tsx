@@ -39,12 +39,12 @@ const useStyles = defineStyles((palette) => ({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 320,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xl,
+    paddingVertical: SPACING.xl,
   },
   disc: {
     width: 112,

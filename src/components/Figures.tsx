@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatNumber } from '../domain/textFormat';
 import { defineStyles } from '../hooks/defineStyles';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SPACING } from '../theme/metrics';
 import type { Tone } from '../theme/palettes';
 import { AppText } from './AppText';
@@ -13,9 +14,10 @@ interface Figure {
   readonly tone?: Tone;
 }
 
-/** Labeled counts side by side, with dividers. */
+/** Labeled counts side by side with dividers, or one per line with large text. */
 export function FigureRow({ figures }: { readonly figures: readonly Figure[] }): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, tone }, index) => (
@@ -24,7 +26,9 @@ export function FigureRow({ figures }: { readonly figures: readonly Figure[] }):
           accessible
           role="group"
           aria-label={`${label} ${value}`}
-          style={[styles.cell, index > 0 && styles.dividedCell]}
+          style={
+            hasLargeText ? styles.fullWidthCell : [styles.cell, index > 0 && styles.dividedCell]
+          }
         >
           <AppText variant="figure" tone={tone}>
             {formatNumber(value)}
@@ -47,8 +51,9 @@ interface TrailingFigureProps {
 /** The right-aligned value of a list row. */
 export function TrailingFigure({ text, label, tone = 'primary' }: TrailingFigureProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.trailing}>
+    <View style={hasLargeText ? styles.inlineTrailing : styles.trailing}>
       <AppText variant="figure" tone={tone}>
         {text}
       </AppText>
@@ -63,5 +68,12 @@ const useStyles = defineStyles((palette) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   cell: { flexGrow: 1, minWidth: '33%', alignItems: 'center', paddingHorizontal: SPACING.xs },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: palette.rule },
+  fullWidthCell: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   trailing: { alignItems: 'flex-end' },
+  inlineTrailing: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.sm },
 }));

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { defineStyles } from '../hooks/defineStyles';
 import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../theme/metrics';
@@ -18,6 +18,8 @@ interface ListRowProps extends Partial<TouchableProps> {
   readonly trailing?: ReactNode;
   /** Draws the row as a card of its own, for use directly on the page. */
   readonly isCard?: boolean;
+  /** The width that the lines need at a font scale of 1. The row wraps rather than give them less. */
+  readonly minTextWidth?: number;
 }
 
 /** A picture, lines of text and a value. `children` are further lines under the subtitle. */
@@ -29,12 +31,14 @@ export function ListRow({
   leading,
   trailing,
   isCard,
+  minTextWidth = 104,
   children,
   onPress,
   style,
   ...touchableProps
 }: PropsWithChildren<ListRowProps>): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const rowStyle = [styles.row, isCard && styles.card, style];
   const titleText = (
     <AppText variant="strong" tone={titleTone}>
@@ -44,7 +48,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.lines}>
+      <View style={[styles.lines, { flexBasis: minTextWidth * fontScale }]}>
         {badge ? (
           <Row isSpaceBetween shouldWrap>
             {titleText}
@@ -60,7 +64,7 @@ export function ListRow({
         ) : null}
         {children}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
   if (!onPress) return <View style={rowStyle}>{content}</View>;
@@ -95,18 +99,17 @@ export function RowActions({ children }: PropsWithChildren): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
-  // With large text, `trailing` wraps onto its own line instead of squeezing the lines.
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
   actions: { justifyContent: 'flex-end' },
-  lines: { flexGrow: 1, flexBasis: '40%' },
+  lines: { flexGrow: 1, flexShrink: 1 },
+  trailing: { flexShrink: 1, marginLeft: 'auto' },
   card: {
     marginBottom: SPACING.sm,
     paddingHorizontal: 14,

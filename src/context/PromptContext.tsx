@@ -18,8 +18,13 @@ export function PromptProvider({ children }: PropsWithChildren): ReactNode {
   const showPrompt: ShowPrompt = (prompt) =>
     new Promise((resolve) => {
       const onClose = (optionIndex: number | null): void => {
-        setOpenPrompt(null);
         resolve(optionIndex === null ? null : (prompt.options[optionIndex]?.value ?? null));
+        // iOS drops a modal that is presented while another is being dismissed. Closing one task
+        // later lets a follow-up prompt reuse the open modal.
+        setTimeout(
+          () => setOpenPrompt((current) => (current?.onClose === onClose ? null : current)),
+          0,
+        );
       };
       setOpenPrompt({ prompt, onClose });
     });

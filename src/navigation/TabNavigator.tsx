@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -10,6 +11,7 @@ import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShoppingScreen } from '../screens/shopping/ShoppingScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
 import type { TabRoutes } from './routes';
 
@@ -27,6 +29,8 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const paddingHorizontal = Math.max(insets.left, insets.right, (width - MAX_CONTENT_WIDTH) / 2);
   return (
     <Tabs.Navigator
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
@@ -36,7 +40,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: TEXT_STYLES.tabLabel,
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, paddingHorizontal },
         tabBarIcon: ({ focused }) => {
           const name = TAB_ICON_NAMES[route.name];
           return (

@@ -11,6 +11,8 @@ export const SHADOWS = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
+/** Fits a 60-character name at 200% text, and stops a longer one from filling the screen. */
+export const MAX_TITLE_LINES = 7;
 
 /** Centers a view as one column on tablets and desktop browsers. */
 export const CENTERED_COLUMN = {

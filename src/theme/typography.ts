@@ -23,7 +23,9 @@ export const TEXT_STYLES = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   body: { fontFamily: 'Inter_400Regular', fontSize: 15, lineHeight: 21 },
+  // Inputs set no line height, which would shift single-line text off center on iOS.
   input: { fontFamily: 'Inter_400Regular', fontSize: 15 },
+  figureInput: { fontFamily: 'Inter_700Bold', fontSize: 18, fontVariant: ['tabular-nums'] },
   strong: { fontFamily: 'Inter_600SemiBold', fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: 'Inter_600SemiBold', fontSize: 13, lineHeight: 18 },

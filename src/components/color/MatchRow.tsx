@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatDistance, getBandLabel } from '../../domain/color/bands';
 import type { ColorMatch } from '../../domain/color/nearest';
@@ -13,6 +13,9 @@ import { Row } from '../layout/Flex';
 import { ListRow } from '../ListRow';
 import type { PressHandler } from '../Touchable';
 import { ColorPair } from './ColorPair';
+
+/** The window width, divided by the font scale, that leaves room for the rank. */
+const MIN_SCALED_WIDTH_FOR_RANK = 350;
 
 interface MatchRowProps {
   readonly targetHex: string;
@@ -33,6 +36,7 @@ export function MatchRow({
   onPress,
 }: MatchRowProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const title = formatThreadLabel(item);
   const band = getBandLabel(distance);
   const distanceText = formatDistance(distance);
@@ -45,11 +49,13 @@ export function MatchRow({
       subtitle={item.name}
       leading={
         <Row>
-          <View style={styles.rank}>
-            <AppText variant="tag" tone="muted">
-              {rank}
-            </AppText>
-          </View>
+          {width / fontScale >= MIN_SCALED_WIDTH_FOR_RANK && (
+            <View style={styles.rank}>
+              <AppText variant="tag" tone="muted">
+                {rank}
+              </AppText>
+            </View>
+          )}
           <ColorPair targetHex={targetHex} hex={item.hex} />
         </Row>
       }

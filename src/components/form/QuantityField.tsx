@@ -21,7 +21,7 @@ export function QuantityField(props: QuantityFieldProps): ReactNode {
     <TextField
       inputMode="decimal"
       selectTextOnFocus
-      style={[TEXT_STYLES.figure, styles.input]}
+      style={[TEXT_STYLES.figureInput, styles.input]}
       leading={
         <IconButton
           label="A quarter skein less"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Flex';
+import { LiveText } from '../LiveText';
 
 interface StepperProps {
   readonly label: string;
@@ -25,10 +26,7 @@ export function Stepper({ label, value, unit = '', range, onStep }: StepperProps
           isDisabled={value - range.step < range.min}
           onPress={() => onStep(-range.step)}
         />
-        <AppText aria-live="polite" variant="figure" isCentered style={styles.value}>
-          {value}
-          {unit}
-        </AppText>
+        <LiveText text={`${value}${unit}`} variant="figure" isCentered style={styles.value} />
         <IconButton
           label={`Increase ${subject}`}
           icon="add"

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../../hooks/defineStyles';
 import { CENTERED_COLUMN, SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Snackbar } from './Snackbar';
+import { TopBar } from './TopBar';
 
 interface FrameProps {
   readonly title: string;
@@ -36,19 +36,23 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottomInset = { paddingBottom: isTab ? 0 : insets.bottom };
+  const backButton = !isTab && (
+    <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />
+  );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.topBar, sideInsets, { paddingTop: insets.top }]}>
-        <View style={styles.topBarContent}>
-          {leading ??
-            (!isTab && <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />)}
-          <AppText role="heading" variant={isTab ? 'tabTitle' : 'title'} style={styles.title}>
-            {title}
-          </AppText>
-          {actions}
-        </View>
-      </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise leave a gap above it.
+      keyboardVerticalOffset={-bottomInset.paddingBottom}
+      style={styles.screen}
+    >
+      <TopBar
+        title={title}
+        titleVariant={isTab ? 'tabTitle' : 'title'}
+        leading={leading ?? backButton}
+        actions={actions}
+      />
       <View style={[styles.body, sideInsets, !footer && bottomInset]}>
         <View style={styles.content}>{children}</View>
         <Snackbar shouldHideEarlierOffer={isEditor} />
@@ -70,20 +74,6 @@ export function Toolbar({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = defineStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
-  topBar: { borderBottomWidth: 1, borderBottomColor: palette.rule, backgroundColor: palette.card },
-  topBarContent: {
-    ...CENTERED_COLUMN,
-    minHeight: 56,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 2,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
-  title: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   body: { flex: 1 },
   content: { ...CENTERED_COLUMN, flex: 1 },
   toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { usePalette } from '../../context/PaletteContext';
 import { useStores } from '../../context/StoresContext';
 import { defineStyles } from '../../hooks/defineStyles';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useStatusMessages, WRITE_FAILURE_MESSAGE } from '../../hooks/useStatusMessages';
 import { useViewState } from '../../hooks/useStoreState';
 import { CENTERED_COLUMN, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../../theme/metrics';
@@ -27,11 +28,16 @@ function MessageBar({
   children,
 }: PropsWithChildren<MessageBarProps>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
       <View role={isError ? 'alert' : 'status'} style={[styles.bar, isError && styles.errorBar]}>
         {isError && <Icon name="alert-circle" tone="inverse" />}
-        <AppText variant="caption" tone="inverse" style={styles.text}>
+        <AppText
+          variant="caption"
+          tone="inverse"
+          style={[styles.text, hasLargeText && styles.wideText]}
+        >
           {text}
         </AppText>
         {children}
@@ -97,6 +103,8 @@ const useStyles = defineStyles((palette) => ({
   container: { ...CENTERED_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: 6 },
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACING.sm,
     borderRadius: RADII.sm,
@@ -104,7 +112,9 @@ const useStyles = defineStyles((palette) => ({
     boxShadow: SHADOWS.medium,
   },
   errorBar: { backgroundColor: palette.danger },
-  text: { flex: 1, padding: SPACING.sm },
+  text: { flexGrow: 1, flexBasis: 0, padding: SPACING.sm },
+  // Leaves room on its line for Dismiss, but not for Undo.
+  wideText: { flexBasis: '75%' },
   undoButton: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../../hooks/defineStyles';
-import { CENTERED_COLUMN, RADII, SPACING } from '../../theme/metrics';
+import { CENTERED_COLUMN, MAX_TITLE_LINES, RADII, SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { RevealFieldContext } from '../layout/FieldScrollView';
@@ -45,7 +45,15 @@ export function Sheet({
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + SPACING.xxl }]}
+          keyboardVerticalOffset={-insets.bottom}
+          style={[
+            styles.container,
+            {
+              paddingTop: insets.top + SPACING.xxl,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          ]}
         >
           <View
             style={StyleSheet.absoluteFill}
@@ -63,7 +71,7 @@ export function Sheet({
             <View {...dragHandlers} style={styles.titleBar}>
               <View style={styles.handle} />
               <Row isSpaceBetween>
-                <AppText role="heading" variant="title">
+                <AppText role="heading" variant="title" numberOfLines={MAX_TITLE_LINES}>
                   {title}
                 </AppText>
                 <IconButton

@@ -22,6 +22,11 @@ function CrashScreen({ detail, onRetry, onGoBack }: CrashScreenProps): ReactNode
     onRetry();
   }
 
+  function exportRecords(): Promise<void> {
+    setHasExportFailed(false);
+    return exportBackup(stores).catch(() => setHasExportFailed(true));
+  }
+
   return (
     <FailureLayout
       title="Something went wrong"
@@ -33,12 +38,7 @@ function CrashScreen({ detail, onRetry, onGoBack }: CrashScreenProps): ReactNode
       ) : (
         <Button label="Try again" onPress={retryWithDefaultView} />
       )}
-      <Button
-        label="Export JSON"
-        icon="share-outline"
-        variant="soft"
-        onPress={() => exportBackup(stores).catch(() => setHasExportFailed(true))}
-      />
+      <Button label="Export JSON" icon="share-outline" variant="soft" onPress={exportRecords} />
       {hasExportFailed && <Notice text={EXPORT_FAILURE_MESSAGE} isError />}
     </FailureLayout>
   );

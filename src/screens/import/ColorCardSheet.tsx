@@ -12,6 +12,7 @@ import { SearchField } from '../../components/form/SearchField';
 import { Row } from '../../components/layout/Flex';
 import { Toolbar } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/layout/VirtualList';
+import { LiveText } from '../../components/LiveText';
 import { Sheet } from '../../components/sheets/Sheet';
 import { sortBy, toggleItem } from '../../domain/collections';
 import type { Records } from '../../domain/records';
@@ -51,9 +52,7 @@ export function ColorCardSheet({
       onClose={onClose}
       footer={
         <Row isSpaceBetween shouldWrap>
-          <AppText aria-live="polite" variant="strong">
-            {selectedColors.length} selected
-          </AppText>
+          <LiveText text={`${selectedColors.length} selected`} variant="strong" />
           <Button label="Done" icon="checkmark" onPress={onClose} />
         </Row>
       }

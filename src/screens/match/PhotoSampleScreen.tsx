@@ -1,7 +1,6 @@
 import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Swatch } from '../../components/color/Swatch';
 import type { RelativePoint } from '../../components/DragSurface';
@@ -9,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LiveText } from '../../components/LiveText';
 import { useStores } from '../../context/StoresContext';
 import { sampleColor } from '../../domain/photo/sampleColor';
 import { useAddThread } from '../../hooks/useAddThread';
@@ -73,13 +73,11 @@ export function PhotoSampleScreen({ navigation }: ScreenProps<'PhotoSample'>): R
       <ScrollBody>
         <Row gap="md">
           <Swatch hex={hex} style={styles.swatch} />
-          <AppText
-            aria-live="polite"
+          <LiveText
+            text={hex ?? instruction}
             variant={hex ? 'figure' : 'caption'}
             tone={hex ? 'text' : 'muted'}
-          >
-            {hex ?? instruction}
-          </AppText>
+          />
         </Row>
         {photo && (
           <PhotoCanvas

@@ -72,11 +72,11 @@ export function PlanPicker({
           <AppText variant="label" tone="muted">
             {BILLING_PERIODS[product.plan]}
           </AppText>
-          {product.trialText && (
+          {product.trialText ? (
             <AppText variant="tag" tone="success">
               {product.trialText}
             </AppText>
-          )}
+          ) : null}
         </ChoiceTile>
       ))}
     </ChoiceTileGroup>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EstimateControls } from '../../components/form/EstimateControls';
 import { TextField } from '../../components/form/TextField';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { LiveText } from '../../components/LiveText';
 import { Sheet } from '../../components/sheets/Sheet';
 import { formatSkeins } from '../../domain/quantity';
 import {
@@ -37,16 +37,16 @@ export function EstimateSheet({ onApply, onClose }: EstimateSheetProps): ReactNo
       onClose={onClose}
       footer={
         <>
-          <AppText
-            aria-live="polite"
+          <LiveText
             variant="strong"
             tone={skeins === null ? 'muted' : 'text'}
             isCentered
-          >
-            {skeins === null
-              ? 'Enter the stitches in this color'
-              : `Estimate: ${formatSkeins(skeins)}`}
-          </AppText>
+            text={
+              skeins === null
+                ? 'Enter the stitches in this color'
+                : `Estimate: ${formatSkeins(skeins)}`
+            }
+          />
           <Button label="Use this estimate" isDisabled={skeins === null} onPress={applyEstimate} />
         </>
       }

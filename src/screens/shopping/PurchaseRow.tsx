@@ -12,6 +12,8 @@ import type { Requirement } from '../../domain/records';
 import { receiveThread, setShoppingCheck } from '../../domain/shopping/commands';
 import { formatThreadLabel } from '../../domain/threadKey';
 import { useDispatchCommand } from '../../hooks/useDispatchCommand';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { SPACING } from '../../theme/metrics';
 
 interface PurchaseRowProps {
   readonly requirement: Requirement;
@@ -33,6 +35,7 @@ export const PurchaseRow = memo(function PurchaseRow({
   onSubstitute,
 }: PurchaseRowProps): ReactNode {
   const dispatchCommand = useDispatchCommand();
+  const hasLargeText = useHasLargeText();
   const { key, hex } = requirement;
   const label = formatThreadLabel(requirement);
   const receiveRow = (): Promise<unknown> =>
@@ -42,8 +45,8 @@ export const PurchaseRow = memo(function PurchaseRow({
 
   return (
     <View role="group" aria-label={label}>
-      <Row>
-        <Column shouldFill>
+      <Row shouldWrap={hasLargeText}>
+        <Column style={styles.checkbox}>
           <ListRow
             role="checkbox"
             aria-checked={isChecked}
@@ -52,6 +55,7 @@ export const PurchaseRow = memo(function PurchaseRow({
               .join(', ')}
             title={label}
             subtitle={name}
+            minTextWidth={80}
             leading={
               <Row>
                 <CheckMark isChecked={isChecked} />
@@ -65,7 +69,7 @@ export const PurchaseRow = memo(function PurchaseRow({
             </AppText>
           </ListRow>
         </Column>
-        <View style={styles.quantity}>
+        <View style={hasLargeText ? styles.quantityLine : styles.quantity}>
           <AppText variant="figure" tone="primary">
             {skeins}
           </AppText>
@@ -94,7 +98,16 @@ export const PurchaseRow = memo(function PurchaseRow({
   );
 });
 
-// Sized for the Receive button, so that checking a row does not move the rows below it.
 const styles = StyleSheet.create({
+  checkbox: { width: '100%', flexShrink: 1 },
+  // Both are sized for the Receive button, so that checking a row does not move the rows below it.
   quantity: { minWidth: 76, minHeight: 68, alignItems: 'center', justifyContent: 'center' },
+  quantityLine: {
+    minHeight: 60,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
+  },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { formatCount } from '../../domain/textFormat';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AddToProjectSheet } from './AddToProjectSheet';
 import { useThreadDeletion } from './useThreadDeletion';
 
@@ -13,6 +14,7 @@ interface SelectionActionsProps {
 export function SelectionActions({ threadIds, onDone }: SelectionActionsProps): ReactNode {
   const confirmDeletion = useThreadDeletion();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const isEmpty = threadIds.length === 0;
 
   async function deleteSelection(): Promise<void> {
@@ -32,6 +34,7 @@ export function SelectionActions({ threadIds, onDone }: SelectionActionsProps): 
         label="Delete"
         icon="trash-outline"
         variant="danger"
+        shouldGrow={hasLargeText}
         isDisabled={isEmpty}
         onPress={deleteSelection}
       />

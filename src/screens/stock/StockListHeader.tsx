@@ -78,5 +78,6 @@ export function StockListHeader({
 
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
-  count: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would give this only flexible child a basis of 0, and never wrap.
+  count: { flexGrow: 1, maxWidth: '100%' },
 });

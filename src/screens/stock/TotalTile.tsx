@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { formatNumber } from '../../domain/textFormat';
 import { defineStyles } from '../../hooks/defineStyles';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { RADII, SPACING } from '../../theme/metrics';
 import type { Tone } from '../../theme/palettes';
 
@@ -20,11 +21,12 @@ interface TotalTileProps {
 
 export function TotalTile({ label, value, icon, tone, onPress }: TotalTileProps): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={`${label}, ${formatNumber(value)}`}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, hasLargeText && styles.fullWidthTile]}
     >
       <IconTile name={icon} tone={tone} />
       <AppText variant="figure" tone={tone}>
@@ -55,4 +57,5 @@ const useStyles = defineStyles((palette) => ({
     borderColor: palette.rule,
     backgroundColor: palette.page,
   },
+  fullWidthTile: { flexBasis: '100%' },
 }));

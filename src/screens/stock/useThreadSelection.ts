@@ -15,6 +15,7 @@ export interface ThreadSelection {
 
 export function useThreadSelection(threads: Records['threads']): ThreadSelection {
   const [ids, setIds] = useState<readonly string[] | null>(null);
+  if (ids !== null && threads.size === 0) setIds(null);
   const shouldHandleBack = useIsFocused() && ids !== null;
 
   useEffect(() => {
