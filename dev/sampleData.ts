@@ -1,10 +1,14 @@
 import { convertHexToRgb, convertRgbToHex } from '../src/domain/color/hex';
 import type { CommandDraft } from '../src/domain/command';
-import { EMPTY_RECORDS } from '../src/domain/draft';
 import { addProject, updateProject } from '../src/domain/projects/commands';
 import { addRequirement } from '../src/domain/projects/requirements';
 import { consumeSkeins, reserveSkeins } from '../src/domain/projects/reservations';
-import type { ProjectStatus, Records, Thread } from '../src/domain/records';
+import {
+  EMPTY_RECORDS,
+  type ProjectStatus,
+  type Records,
+  type Thread,
+} from '../src/domain/records';
 import { listReferenceColors } from '../src/domain/reference/referenceColors';
 import { runCommand } from '../src/domain/runCommand';
 import { insertThread } from '../src/domain/stock/commands';

@@ -1,8 +1,7 @@
 import type { Connection } from '../src/db/connection';
 import { migrateDatabase } from '../src/db/migrate';
 import { commitChanges } from '../src/db/records';
-import { EMPTY_RECORDS } from '../src/domain/draft';
-import { listRecords } from '../src/domain/records';
+import { EMPTY_RECORDS, listRecords } from '../src/domain/records';
 import { createSampleRecords, type SampleOptions } from './sampleData';
 
 export async function seedEmptyDatabase(

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { toggleItem } from '../domain/collections';
+import { toggleMembership } from '../domain/collections';
 import type { Records } from '../domain/records';
 import { listBrandGroups } from '../domain/stock/groups';
 import { Chip, ChipScroller } from './Chip';
@@ -38,7 +38,7 @@ export function BrandChips({
             role="checkbox"
             label={brand}
             isSelected={selectedKeys.includes(brandKey)}
-            onPress={() => onChange(toggleItem(selectedKeys, brandKey))}
+            onPress={() => onChange(toggleMembership(selectedKeys, brandKey))}
           />
         ))}
     </ChipScroller>

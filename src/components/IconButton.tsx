@@ -14,6 +14,7 @@ interface IconButtonProps {
   readonly variant?: 'soft' | 'plain' | 'primary';
   readonly tone?: Tone;
   readonly isDisabled?: boolean;
+  readonly isRepeatable?: boolean;
 }
 
 const DISC_SIZE = 38;
@@ -25,10 +26,17 @@ export function IconButton({
   variant = 'soft',
   tone,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.disc, styles[variant]]}>
         <Icon name={icon} tone={variant === 'primary' ? 'inverse' : tone} />
       </View>

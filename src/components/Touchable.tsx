@@ -2,10 +2,13 @@ import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+import { shieldPoint } from './TapShield';
 
 /** While a returned promise is pending, further presses are ignored. */
 export type PressHandler = () => void | Promise<unknown>;
@@ -14,19 +17,24 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   readonly onPress: PressHandler;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
+  /** Set for a button that users tap repeatedly on purpose, such as a stepper's. */
+  readonly isRepeatable?: boolean;
 }
 
 /** The base of every control: a button role, pressed feedback and a double-tap guard. */
 export function Touchable({
   onPress,
+  role = 'button',
+  isRepeatable,
   style,
   disabled,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const isPendingRef = useRef(false);
 
-  function handlePress(): void {
+  function handlePress(event?: GestureResponderEvent): void {
     if (isPendingRef.current) return;
+    if (event && role === 'button' && !isRepeatable) shieldPoint(event.nativeEvent);
     const result = onPress();
     if (!result) return;
     isPendingRef.current = true;
@@ -37,7 +45,7 @@ export function Touchable({
 
   return (
     <Pressable
-      role="button"
+      role={role}
       {...pressableProps}
       disabled={disabled}
       onPress={handlePress}

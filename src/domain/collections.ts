@@ -4,6 +4,15 @@ export function sumBy<Item>(items: Iterable<Item>, getValue: (item: Item) => num
   return sum;
 }
 
+export function indexBy<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item> {
+  const index = new Map<Key, Item>();
+  for (const item of items) index.set(getKey(item), item);
+  return index;
+}
+
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key,
@@ -29,7 +38,7 @@ export function sortBy<Item, Key extends string | number>(
 }
 
 /** Returns `items` without `item` if it is present, and with it appended otherwise. */
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+export function toggleMembership<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
 

@@ -14,16 +14,6 @@ export interface ChangeSet {
   readonly added: RecordLists;
 }
 
-export const EMPTY_RECORDS: Records = {
-  threads: new Map(),
-  projects: new Map(),
-  requirements: new Map(),
-  shoppingChecks: new Map(),
-  threadsByKey: new Map(),
-  requirementsByKey: new Map(),
-  requirementsByProject: new Map(),
-};
-
 /** Returns the values of `map`, among `ids`, that `otherMap` does not hold identically. */
 function listDifferences<Value>(
   map: ReadonlyMap<string, Value>,
@@ -181,12 +171,6 @@ export class Draft {
     else copy.set(key, value);
     return copy;
   }
-}
-
-export function createRecords(lists: RecordLists): Records {
-  const draft = new Draft(EMPTY_RECORDS);
-  draft.putAll(lists);
-  return draft.records;
 }
 
 export function applyChanges(records: Records, { removed, added }: ChangeSet): Records {

@@ -1,3 +1,5 @@
+import { indexBy } from './collections';
+
 /** A brand and code, with the normalized key that `createThreadKey` derives from them. */
 export interface ThreadIdentity {
   readonly key: string;
@@ -69,6 +71,42 @@ export interface Records {
   readonly requirementsByKey: RequirementIndex;
   readonly requirementsByProject: RequirementIndex;
 }
+
+function indexRequirements(
+  requirements: readonly Requirement[],
+  groupField: 'key' | 'projectId',
+): RequirementIndex {
+  const index = new Map<string, Map<string, Requirement>>();
+  for (const requirement of requirements) {
+    const group = index.get(requirement[groupField]) ?? new Map<string, Requirement>();
+    index.set(requirement[groupField], group.set(requirement.id, requirement));
+  }
+  return index;
+}
+
+export function createRecords({
+  threads,
+  projects,
+  requirements,
+  shoppingChecks,
+}: RecordLists): Records {
+  return {
+    threads: indexBy(threads, (thread) => thread.id),
+    projects: indexBy(projects, (project) => project.id),
+    requirements: indexBy(requirements, (requirement) => requirement.id),
+    shoppingChecks: indexBy(shoppingChecks, (check) => check.key),
+    threadsByKey: indexBy(threads, (thread) => thread.key),
+    requirementsByKey: indexRequirements(requirements, 'key'),
+    requirementsByProject: indexRequirements(requirements, 'projectId'),
+  };
+}
+
+export const EMPTY_RECORDS = createRecords({
+  threads: [],
+  projects: [],
+  requirements: [],
+  shoppingChecks: [],
+});
 
 export function listRecords(records: Records): RecordLists {
   return {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import debounce from 'lodash.debounce';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/StoresContext';
@@ -8,11 +9,25 @@ import type { Preferences } from '../domain/preferences';
 import type { Records } from '../domain/records';
 import type { ViewState } from '../store/viewStore';
 
-/** A covered screen receives updates in a deferred render, so the visible one repaints first. */
+/** Shorter than any gesture that uncovers a screen. */
+const COVERED_SCREEN_DELAY_MS = 250;
+
+/** A covered screen is notified of changes after a delay, so the visible one repaints first. */
 export function useRecords(): Records {
-  const records = useStore(useStores().recordsStore, (state) => state.records);
-  const deferredRecords = useDeferredValue(records);
-  return useIsFocused() ? records : deferredRecords;
+  const { recordsStore } = useStores();
+  const isFocused = useIsFocused();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const onChangeDelayed = debounce(onChange, COVERED_SCREEN_DELAY_MS);
+      const unsubscribe = recordsStore.subscribe(isFocused ? onChange : onChangeDelayed);
+      return () => {
+        unsubscribe();
+        onChangeDelayed.cancel();
+      };
+    },
+    [recordsStore, isFocused],
+  );
+  return useSyncExternalStore(subscribe, () => recordsStore.getState().records);
 }
 
 export function useTierStatus(): TierStatus {

@@ -9,7 +9,7 @@ function createFileName(subject: string, extension: string): string {
   return `skeinery-${subject}-${dayjs().format('YYYY-MM-DD')}.${extension}`;
 }
 
-export async function exportBackup({
+export async function exportBackupJson({
   services,
   recordsStore,
   preferencesStore,

@@ -5,7 +5,7 @@ import { readEntitlementCache } from '../db/entitlementCache';
 import { migrateDatabase, NewerDatabaseError } from '../db/migrate';
 import { readPreferences } from '../db/preferences';
 import { readRecordLists } from '../db/records';
-import { createRecords } from '../domain/draft';
+import { createRecords } from '../domain/records';
 import { createEntitlementStore, type EntitlementState } from './entitlementStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createRecordsStore, type RecordsState } from './recordsStore';

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { EMPTY_RECORDS } from '../../src/domain/draft';
-import { listRecords } from '../../src/domain/records';
+import { EMPTY_RECORDS, listRecords } from '../../src/domain/records';
 import { receiveAllChecked } from '../../src/domain/shopping/commands';
 import { openStores } from '../../src/store/openStores';
 import { assertInvariants } from '../support/invariants';

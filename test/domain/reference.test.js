@@ -1,5 +1,5 @@
 import { getColorFamily } from '../../src/domain/color/family';
-import { EMPTY_RECORDS } from '../../src/domain/draft';
+import { EMPTY_RECORDS } from '../../src/domain/records';
 import {
   findReferenceColor,
   listReferenceColors,

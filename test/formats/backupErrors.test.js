@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createRecords } from '../../src/domain/draft';
+import { createRecords } from '../../src/domain/records';
 import { InputError } from '../../src/domain/parsing';
 import { readBackup } from '../../src/formats/backup/readBackup';
 import { assertInvariants } from '../support/invariants';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createRecords } from '../../src/domain/draft';
+import { createRecords } from '../../src/domain/records';
 import { readBackup } from '../../src/formats/backup/readBackup';
 
 export const FIXTURE_TEXT = readFileSync(

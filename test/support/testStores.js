@@ -1,6 +1,6 @@
 import { createLocalBilling } from '../../dev/localBilling';
 import { readRecordLists } from '../../src/db/records';
-import { createRecords } from '../../src/domain/draft';
+import { createRecords } from '../../src/domain/records';
 import { PRODUCT_IDS } from '../../src/services/billing';
 import { openStores } from '../../src/store/openStores';
 import { createSqliteConnection } from './sqliteConnection';

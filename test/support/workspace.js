@@ -1,4 +1,4 @@
-import { EMPTY_RECORDS } from '../../src/domain/draft';
+import { EMPTY_RECORDS } from '../../src/domain/records';
 import { addProject } from '../../src/domain/projects/commands';
 import { addRequirement } from '../../src/domain/projects/requirements';
 import { consumeSkeins, reserveSkeins } from '../../src/domain/projects/reservations';

@@ -8,7 +8,7 @@ import { DragSurface, type RelativePoint } from '../DragSurface';
 import { Column } from '../layout/Flex';
 
 const HUE_STOPS = [0, 60, 120, 180, 240, 300, 360];
-const THUMB_SIZE = 28;
+const THUMB_DIAMETER = 28;
 const HUE_TRACK_HEIGHT = 20;
 
 function clampFraction(value: number): number {
@@ -86,11 +86,11 @@ const styles = StyleSheet.create({
   slider: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   thumb: {
     position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    marginLeft: -THUMB_SIZE / 2,
-    marginTop: -THUMB_SIZE / 2,
-    borderRadius: THUMB_SIZE / 2,
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
+    marginLeft: -THUMB_DIAMETER / 2,
+    marginTop: -THUMB_DIAMETER / 2,
+    borderRadius: THUMB_DIAMETER / 2,
     borderWidth: 3,
     borderColor: '#FFFFFF',
     boxShadow: '0 0 3px rgba(0, 0, 0, 0.6)',

@@ -26,12 +26,18 @@ export function QuantityField(props: QuantityFieldProps): ReactNode {
         <IconButton
           label="A quarter skein less"
           icon="remove"
+          isRepeatable
           isDisabled={skeins === 0}
           onPress={() => addSkeins(-SKEIN_STEP)}
         />
       }
       trailing={
-        <IconButton label="A quarter skein more" icon="add" onPress={() => addSkeins(SKEIN_STEP)} />
+        <IconButton
+          label="A quarter skein more"
+          icon="add"
+          isRepeatable
+          onPress={() => addSkeins(SKEIN_STEP)}
+        />
       }
       {...props}
     />

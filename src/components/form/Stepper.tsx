@@ -23,6 +23,7 @@ export function Stepper({ label, value, unit = '', range, onStep }: StepperProps
         <IconButton
           label={`Decrease ${subject}`}
           icon="remove"
+          isRepeatable
           isDisabled={value - range.step < range.min}
           onPress={() => onStep(-range.step)}
         />
@@ -30,6 +31,7 @@ export function Stepper({ label, value, unit = '', range, onStep }: StepperProps
         <IconButton
           label={`Increase ${subject}`}
           icon="add"
+          isRepeatable
           isDisabled={value + range.step > range.max}
           onPress={() => onStep(range.step)}
         />

@@ -16,6 +16,7 @@ interface VirtualListProps<Item> extends FlashListProps<Item> {
   readonly cellMargin?: number;
 }
 
+const DRAW_DISTANCE = 200;
 const NO_POSITION_ANCHORING = { disabled: true };
 
 export function VirtualList<Item>({
@@ -32,6 +33,7 @@ export function VirtualList<Item>({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       renderScrollComponent={FieldScrollView}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       ListHeaderComponentStyle={{ paddingHorizontal: cellMargin }}

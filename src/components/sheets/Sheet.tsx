@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { RevealFieldContext } from '../layout/FieldScrollView';
 import { Row } from '../layout/Flex';
+import { TapShield } from '../TapShield';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -87,6 +88,7 @@ export function Sheet({
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,7 +1,7 @@
 import type { Command, CommandDraft } from '../command';
-import { EMPTY_RECORDS } from '../draft';
 import { assertWithinFreeLimits } from '../freeLimits';
 import {
+  EMPTY_RECORDS,
   listKeyRequirements,
   listRecords,
   type RecordLists,

@@ -33,6 +33,7 @@ export function describeMerge(summary: MergeSummary): string {
 
 /** Describes what Replace and "Delete all data" remove. */
 export function describeRemoval(records: Records, isPro: boolean): string {
+  if (records.threads.size + records.projects.size === 0) return 'There is nothing here to remove.';
   const removal = `Removes the ${describeRecordCounts(records.threads.size, records.projects.size)} on this phone.`;
   const needsPro = !isPro && LIMITED_KINDS.some((kind) => records[kind].size > FREE_LIMITS[kind]);
   return needsPro

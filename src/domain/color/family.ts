@@ -2,7 +2,7 @@ import { memoizeByIdentity } from '../collections';
 import { convertHexToHsv } from './hsv';
 import { getChroma, getStoredLab, type StoredColor } from './lab';
 
-export const COLOR_FAMILIES = [
+export const FAMILY_NAMES = [
   'pink',
   'red',
   'orange',
@@ -13,7 +13,7 @@ export const COLOR_FAMILIES = [
   'brown',
   'neutral',
 ] as const;
-export type ColorFamily = (typeof COLOR_FAMILIES)[number];
+export type ColorFamily = (typeof FAMILY_NAMES)[number];
 
 const LIGHTNESS_RANGE = 101;
 
@@ -40,5 +40,5 @@ export const getColorFamily = memoizeByIdentity((color: StoredColor): ColorFamil
 
 /** Returns a number that sorts by family, and within a family from light to dark. */
 export function getColorSortKey(color: StoredColor): number {
-  return COLOR_FAMILIES.indexOf(getColorFamily(color)) * LIGHTNESS_RANGE - color.labL;
+  return FAMILY_NAMES.indexOf(getColorFamily(color)) * LIGHTNESS_RANGE - color.labL;
 }

@@ -49,23 +49,47 @@ export function listUnreservedNeeds(records: Records, key: string): Requirement[
   return listActiveNeeds(records, key).filter((requirement) => getUnreservedNeed(requirement) > 0);
 }
 
-function listRows(
-  records: Records,
-  getSkeins: (records: Records, key: string) => number,
-): ShoppingRow[] {
-  const rows: ShoppingRow[] = [];
-  for (const key of records.requirementsByKey.keys()) {
-    const skeins = getSkeins(records, key);
-    const requirement = skeins > 0 ? listActiveNeeds(records, key)[0] : undefined;
-    if (requirement) rows.push({ requirement, skeins });
-  }
-  return sortBy(rows, (row) => getCodeSortKey(row.requirement));
+interface Deficit {
+  readonly purchaseRow: ShoppingRow;
+  readonly heldRow: ShoppingRow;
 }
 
-export const getShoppingList = memoizeByIdentity((records: Records): ShoppingList => ({
-  rows: listRows(records, getShortfallSkeins),
-  heldRows: listRows(records, getHeldSkeins),
-}));
+function findDeficit(records: Records, key: string): Deficit | null {
+  // Only an overcommitted thread can have a shortfall or held skeins.
+  const requirement = getSpareSkeins(records, key) < 0 && listActiveNeeds(records, key)[0];
+  if (!requirement) return null;
+  return {
+    purchaseRow: { requirement, skeins: getShortfallSkeins(records, key) },
+    heldRow: { requirement, skeins: getHeldSkeins(records, key) },
+  };
+}
+
+/** The last deficit of each key's requirement group, with the other inputs that it depends on. */
+const deficitCache = new WeakMap<
+  object,
+  { ownedSkeins: number; projects: Records['projects']; deficit: Deficit | null }
+>();
+
+export const getShoppingList = memoizeByIdentity((records: Records): ShoppingList => {
+  const { projects } = records;
+  const deficits: Deficit[] = [];
+  for (const [key, group] of records.requirementsByKey) {
+    const ownedSkeins = getOwnedSkeins(records, key);
+    let cached = deficitCache.get(group);
+    if (cached?.ownedSkeins !== ownedSkeins || cached.projects !== projects) {
+      cached = { ownedSkeins, projects, deficit: findDeficit(records, key) };
+      deficitCache.set(group, cached);
+    }
+    if (cached.deficit) deficits.push(cached.deficit);
+  }
+  const sortedDeficits = sortBy(deficits, ({ purchaseRow }) =>
+    getCodeSortKey(purchaseRow.requirement),
+  );
+  return {
+    rows: sortedDeficits.map((deficit) => deficit.purchaseRow).filter((row) => row.skeins > 0),
+    heldRows: sortedDeficits.map((deficit) => deficit.heldRow).filter((row) => row.skeins > 0),
+  };
+});
 
 export function groupRowsByBrand(
   rows: readonly ShoppingRow[],

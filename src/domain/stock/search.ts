@@ -26,18 +26,33 @@ const getSearchText = memoizeByIdentity(({ brand, code, name }: Searchable) =>
   normalizeText(`${brand} ${code} ${name ?? ''}`),
 );
 
-/** Returns a predicate that requires each word of `query` in the brand, code or name. */
+/** Splits `text` into words, also between a recognized brand and its code, as in "dmc310". */
+function splitWords(text: string): string[] {
+  return text
+    .replace(/[a-z]+(?=\d)/gi, (letters) => (findKnownBrand(letters) ? `${letters} ` : letters))
+    .trim()
+    .split(/\s+/);
+}
+
+/**
+ * Returns a predicate that requires each word of `query` in the brand, code or name. Commas
+ * separate alternatives, as in "310, 321".
+ */
 export function createTextMatcher(query: string): (item: Searchable) => boolean {
-  const words = normalizeText(query).split(/\s+/);
+  const alternatives = normalizeText(query)
+    .split(',')
+    .filter((part) => part.trim() !== '')
+    .map(splitWords);
+  if (alternatives.length === 0) return () => true;
   return (item) => {
     const searchText = getSearchText(item);
-    return words.every((word) => searchText.includes(word));
+    return alternatives.some((words) => words.every((word) => searchText.includes(word)));
   };
 }
 
 /** Reads `query` as an optional leading brand, stored or recognized, followed by a code. */
 function resolveQuery(records: Records, query: string): ResolvedThread {
-  const words = query.trim().split(/\s+/);
+  const words = splitWords(query);
   for (let wordCount = words.length - 1; wordCount > 0; wordCount -= 1) {
     const prefix = normalizeText(words.slice(0, wordCount).join(' '));
     const brand =

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useStores } from '../../context/StoresContext';
 import { EXPORT_FAILURE_MESSAGE } from '../../hooks/useStatusMessages';
-import { exportBackup } from '../../store/exports';
+import { exportBackupJson } from '../../store/exports';
 import { FailureLayout } from './FailureLayout';
 
 interface CrashScreenProps {
@@ -24,7 +24,7 @@ function CrashScreen({ detail, onRetry, onGoBack }: CrashScreenProps): ReactNode
 
   function exportRecords(): Promise<void> {
     setHasExportFailed(false);
-    return exportBackup(stores).catch(() => setHasExportFailed(true));
+    return exportBackupJson(stores).catch(() => setHasExportFailed(true));
   }
 
   return (

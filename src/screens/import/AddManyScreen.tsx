@@ -25,7 +25,7 @@ const COUNT_MODE_LABELS: Record<CountMode, string> = {
   add: 'Add to it',
 };
 
-const CATEGORIES: readonly EntryCategory[] = [
+const STOCK_CATEGORIES: readonly EntryCategory[] = [
   {
     title: 'Check the color',
     icon: 'color-filter-outline',
@@ -103,7 +103,7 @@ export function AddManyScreen({ navigation }: ScreenProps<'AddMany'>): ReactNode
       saveLabel="Add to stock"
       form={form}
       plan={plan}
-      categories={CATEGORIES}
+      categories={STOCK_CATEGORIES}
       describeEntry={(entry) => describeEntry(entry, countMode)}
       onSave={addToStock}
     >

@@ -14,7 +14,7 @@ import { Toolbar } from '../../components/layout/Screen';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { LiveText } from '../../components/LiveText';
 import { Sheet } from '../../components/sheets/Sheet';
-import { sortBy, toggleItem } from '../../domain/collections';
+import { sortBy, toggleMembership } from '../../domain/collections';
 import type { Records } from '../../domain/records';
 import { listReferenceColors, type ReferenceColor } from '../../domain/reference/referenceColors';
 import { resolveThread } from '../../domain/stock/identity';
@@ -106,7 +106,7 @@ export function ColorCardSheet({
               code={color.code}
               caption={isOwned ? 'In stock' : undefined}
               isSelected={selectedColors.includes(color)}
-              onPress={() => onChange(toggleItem(selectedColors, color))}
+              onPress={() => onChange(toggleMembership(selectedColors, color))}
             />
           );
         }}

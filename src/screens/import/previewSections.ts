@@ -18,6 +18,9 @@ export interface PreviewSection extends SectionHeading {
   readonly items: readonly (ImportEntry | SkippedRow)[];
 }
 
+/** More skipped rows than this go last, so that they do not push the threads off screen. */
+const MAX_LEADING_SKIPPED_ROWS = 3;
+
 /** Lists the nonempty sections, those that need the user's attention first. */
 export function createSections(
   { entries, skippedRows }: ImportPlan,
@@ -30,11 +33,21 @@ export function createSections(
       tone: 'warning',
       items: entries.filter((entry) => entry.hex === null),
     },
-    { title: 'Left out', icon: 'remove-circle-outline', tone: 'muted', items: skippedRows },
     ...categories.map((category) => ({
       ...category,
       items: entries.filter((entry) => entry.hex !== null && category.includesEntry(entry)),
     })),
   ];
+  const skippedSection: PreviewSection = {
+    title: 'Left out',
+    icon: 'remove-circle-outline',
+    tone: 'muted',
+    items: skippedRows,
+  };
+  sections.splice(
+    skippedRows.length > MAX_LEADING_SKIPPED_ROWS ? sections.length : 1,
+    0,
+    skippedSection,
+  );
   return sections.filter((section) => section.items.length > 0);
 }

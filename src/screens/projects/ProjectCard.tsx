@@ -29,7 +29,7 @@ export function ProjectCard({
       style={styles.card}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
     >
-      <ProjectMosaic rows={rows} maxColumnCount={5} maxRowCount={3} style={styles.mosaic} />
+      <ProjectMosaic rows={rows} maxColumnCount={4} maxRowCount={3} style={styles.mosaic} />
       <Column gap="sm" style={styles.caption}>
         <AppText variant="strong">{project.name}</AppText>
         <ProjectProgress status={project.status} summary={summarizeRows(rows)} />

@@ -9,7 +9,7 @@ import { Screen, Toolbar } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListHeader, VirtualList } from '../../components/layout/VirtualList';
 import { RecordCount } from '../../components/RecordCount';
-import { toggleItem } from '../../domain/collections';
+import { toggleMembership } from '../../domain/collections';
 import { listProjects } from '../../domain/projects/queries';
 import { PROJECT_STATUSES, type ProjectStatus, type Records } from '../../domain/records';
 import { capitalizeText } from '../../domain/textFormat';
@@ -42,7 +42,7 @@ function ProjectGrid({ records }: { readonly records: Records }): ReactNode {
               role="checkbox"
               label={capitalizeText(status)}
               isSelected={statuses.includes(status)}
-              onPress={() => setStatuses(toggleItem(statuses, status))}
+              onPress={() => setStatuses(toggleMembership(statuses, status))}
             />
           ))}
         </ChipScroller>

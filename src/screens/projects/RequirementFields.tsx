@@ -46,7 +46,7 @@ export function RequirementFields({
         <TextField
           label="Code"
           isRequired
-          placeholder="A code or a color name"
+          placeholder="310, B5200, Ecru…"
           autoCorrect={false}
           hint={thread && `In your stock: ${getAvailableSkeins(records, thread.key)} available`}
           {...form.bindField('code')}

@@ -15,7 +15,7 @@ import {
   WRITE_FAILURE_MESSAGE,
 } from '../../hooks/useStatusMessages';
 import { usePreference, useTierStatus } from '../../hooks/useStoreState';
-import { exportBackup, exportReportPdf, exportStockCsv } from '../../store/exports';
+import { exportBackupJson, exportReportPdf, exportStockCsv } from '../../store/exports';
 import type { Stores } from '../../store/openStores';
 import { SettingsRow } from './SettingsRow';
 
@@ -62,7 +62,7 @@ export function DataCard(): ReactNode {
             ? `Last exported ${formatCalendarDay(lastBackupAt)}`
             : 'A full backup. None made yet.'
         }
-        onPress={() => runExport(exportBackup)}
+        onPress={() => runExport(exportBackupJson)}
       />
       <SettingsRow
         label="Import JSON"

@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/layout/Flex';
 import { ListRow, RowActions } from '../../components/ListRow';
 import { formatSkeins } from '../../domain/quantity';
 import type { Requirement } from '../../domain/records';
-import { setShoppingCheck } from '../../domain/shopping/commands';
+import { receiveThread, setShoppingCheck } from '../../domain/shopping/commands';
 import { formatThreadLabel } from '../../domain/threadKey';
 import { useDispatchCommand } from '../../hooks/useDispatchCommand';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
@@ -22,7 +22,6 @@ interface PurchaseRowProps {
   readonly projectNames: string;
   readonly isChecked: boolean;
   readonly canSubstitute: boolean;
-  readonly onReceive: (requirement: Requirement) => Promise<void>;
   readonly onSubstitute: (key: string) => void;
 }
 
@@ -33,13 +32,16 @@ export const PurchaseRow = memo(function PurchaseRow({
   projectNames,
   isChecked,
   canSubstitute,
-  onReceive,
   onSubstitute,
 }: PurchaseRowProps): ReactNode {
   const dispatchCommand = useDispatchCommand();
   const hasLargeText = useHasLargeText();
   const { key, hex } = requirement;
   const label = formatThreadLabel(requirement);
+  const receiveRow = (): Promise<unknown> =>
+    dispatchCommand(receiveThread(key), {
+      describeChange: (receivedSkeins) => `Received ${formatSkeins(receivedSkeins)} of ${label}`,
+    });
 
   return (
     <View role="group" aria-label={label}>
@@ -72,7 +74,7 @@ export const PurchaseRow = memo(function PurchaseRow({
             {skeins}
           </AppText>
           {isChecked ? (
-            <Button label="Receive" hint={label} isCompact onPress={() => onReceive(requirement)} />
+            <Button label="Receive" hint={label} isCompact onPress={receiveRow} />
           ) : (
             <AppText variant="label" tone="muted">
               to buy

@@ -19,7 +19,6 @@ import { GroupSegment, type SegmentPosition } from './GroupSegment';
 import { HeldSkeinsRow } from './HeldSkeinsRow';
 import { PurchaseRow } from './PurchaseRow';
 import { ShoppingSummary } from './ShoppingSummary';
-import { useReceiveThread } from './useReceiveThread';
 
 type RowKind = 'purchase' | 'held';
 
@@ -52,7 +51,6 @@ function createListItems({ rows, heldRows }: ShoppingList): ListItem[] {
 
 export function ShoppingRows({ records }: { readonly records: Records }): ReactNode {
   const [substituteKey, setSubstituteKey] = useState<string | null>(null);
-  const receiveRow = useReceiveThread();
 
   function renderContent(item: ListItem): ReactNode {
     if (item.kind === 'header') return <SectionTitle {...item.heading} />;
@@ -69,7 +67,6 @@ export function ShoppingRows({ records }: { readonly records: Records }): ReactN
         canSubstitute={
           findSubstitutes(records, listUnreservedNeeds(records, key), { limit: 1 }).length > 0
         }
-        onReceive={receiveRow}
         onSubstitute={setSubstituteKey}
       />
     );

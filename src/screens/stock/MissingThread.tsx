@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, SectionTitle } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { Bobbin } from '../../components/color/Bobbin';
 import { NearestOwnedList } from '../../components/color/NearestOwnedList';
 import { EmptyState } from '../../components/EmptyState';
+import { ChipGroup } from '../../components/form/ChoiceChips';
 import { ListHeader } from '../../components/layout/VirtualList';
 import { ListRow } from '../../components/ListRow';
 import type { ThreadIdentity } from '../../domain/records';
 import type { ReferenceColor } from '../../domain/reference/referenceColors';
+import { suggestReferenceColors } from '../../domain/stock/suggestions';
 import { formatThreadLabel } from '../../domain/threadKey';
 import { useAddThread } from '../../hooks/useAddThread';
+import { useViewState } from '../../hooks/useStoreState';
 
 const NEAREST_COUNT = 3;
 
@@ -50,6 +54,8 @@ export function NoSearchResults({
   readonly identity: ThreadIdentity;
 }): ReactNode {
   const addThread = useAddThread();
+  const [, setQuery] = useViewState('stockQuery');
+  const suggestions = suggestReferenceColors(brand, code);
   if (code.startsWith('#')) {
     return (
       <EmptyState
@@ -62,6 +68,18 @@ export function NoSearchResults({
   return (
     <EmptyState icon="search-outline" title="Not in stock" hint={`No thread matches “${code}”.`}>
       <Button label="Add it" icon="add" onPress={() => addThread({ brand, code })} />
+      {suggestions.length > 0 && (
+        <ChipGroup label="Or look up">
+          {suggestions.map((color) => (
+            <Chip
+              key={color.key}
+              label={`${formatThreadLabel(color)} ${color.name}`}
+              hex={color.hex}
+              onPress={() => setQuery(formatThreadLabel(color))}
+            />
+          ))}
+        </ChipGroup>
+      )}
     </EmptyState>
   );
 }

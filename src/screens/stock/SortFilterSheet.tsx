@@ -5,8 +5,8 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup, ChoiceChips } from '../../components/form/ChoiceChips';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Sheet } from '../../components/sheets/Sheet';
-import { toggleItem } from '../../domain/collections';
-import { COLOR_FAMILIES, type ColorFamily } from '../../domain/color/family';
+import { toggleMembership } from '../../domain/collections';
+import { FAMILY_NAMES, type ColorFamily } from '../../domain/color/family';
 import { STOCK_ORDERS, type StockOrder } from '../../domain/stock/order';
 import { capitalizeText } from '../../domain/textFormat';
 import { usePreference, useViewState } from '../../hooks/useStoreState';
@@ -56,14 +56,16 @@ export function StockLevelChips({ isSelectedOnly }: FilterChipsProps): ReactNode
 
 export function FamilyChips({ isSelectedOnly }: FilterChipsProps): ReactNode {
   const [filters, setFilters] = useViewState('stockFilters');
-  return (isSelectedOnly ? filters.families : COLOR_FAMILIES).map((family) => (
+  return (isSelectedOnly ? filters.families : FAMILY_NAMES).map((family) => (
     <Chip
       key={family}
       role="checkbox"
       label={capitalizeText(family)}
       hex={FAMILY_SAMPLE_HEXES[family]}
       isSelected={filters.families.includes(family)}
-      onPress={() => setFilters({ ...filters, families: toggleItem(filters.families, family) })}
+      onPress={() =>
+        setFilters({ ...filters, families: toggleMembership(filters.families, family) })
+      }
     />
   ));
 }

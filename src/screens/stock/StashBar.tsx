@@ -11,7 +11,7 @@ import { formatCount } from '../../domain/textFormat';
 import { defineStyles } from '../../hooks/defineStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
-const FULL_WIDTH_STRIPE_COUNT = 32;
+const FULL_WIDTH_STRIPE_COUNT = 24;
 
 interface StashBarProps {
   readonly label: string;

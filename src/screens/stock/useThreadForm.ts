@@ -1,6 +1,7 @@
 import { THREAD_FIELDS, type ThreadInput } from '../../domain/fields';
 import type { Records, Thread } from '../../domain/records';
 import { DEFAULT_BRAND } from '../../domain/reference/brands';
+import { findReferenceColor } from '../../domain/reference/referenceColors';
 import { resolveThread } from '../../domain/stock/identity';
 import { useForm, type FieldTexts, type Form } from '../../hooks/useForm';
 
@@ -36,16 +37,27 @@ function getThreadTexts({
   };
 }
 
-/** For a new thread, the name and color follow the code until the user types their own. */
+/** The name and color follow the code, unless they are the user's own. */
 export function useThreadForm(
   records: Records,
   thread: Thread | undefined,
   prefill: Partial<ThreadTexts> | undefined,
 ): Form<ThreadInput> {
   const initialTexts = thread ? getThreadTexts(thread) : { ...EMPTY_THREAD_TEXTS, ...prefill };
-  return useForm(THREAD_FIELDS, initialTexts, ({ brand, code, hex }) => {
-    if (thread) return {};
+  // A stored value that equals the reference value was filled in, not typed.
+  const autofilledTexts = thread
+    ? findReferenceColor(thread.brand, thread.code)
+    : EMPTY_THREAD_TEXTS;
+
+  return useForm(THREAD_FIELDS, initialTexts, ({ brand, code }) => {
     const { storedHex, reference } = resolveThread(records, brand, code);
-    return { name: reference?.name ?? '', hex: hex || (storedHex ?? reference?.hex ?? '') };
+    const chooseText = (field: 'name' | 'hex', suggestion: string | undefined): string =>
+      suggestion && initialTexts[field] === autofilledTexts?.[field]
+        ? suggestion
+        : initialTexts[field];
+    return {
+      name: chooseText('name', reference?.name),
+      hex: chooseText('hex', storedHex ?? reference?.hex),
+    };
   });
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { toggleItem } from '../../domain/collections';
+import { toggleMembership } from '../../domain/collections';
 import type { Records, Thread } from '../../domain/records';
 
 export interface ThreadSelection {
@@ -29,7 +29,7 @@ export function useThreadSelection(threads: Records['threads']): ThreadSelection
 
   return {
     selectedIds: ids && new Set(ids.filter((id) => threads.has(id))),
-    toggleThread: (threadId) => setIds((current) => toggleItem(current ?? [], threadId)),
+    toggleThread: (threadId) => setIds((current) => toggleMembership(current ?? [], threadId)),
     selectThreads: (selectedThreads) => setIds(selectedThreads.map((thread) => thread.id)),
     stopSelecting: () => setIds(null),
   };

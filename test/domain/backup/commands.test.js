@@ -3,11 +3,10 @@ import {
   mergeBackup,
   replaceWithBackup,
 } from '../../../src/domain/backup/commands';
-import { EMPTY_RECORDS } from '../../../src/domain/draft';
 import { updateProject } from '../../../src/domain/projects/commands';
 import { removeRequirement, updateRequirement } from '../../../src/domain/projects/requirements';
 import { consumeSkeins } from '../../../src/domain/projects/reservations';
-import { listRecords } from '../../../src/domain/records';
+import { EMPTY_RECORDS, listRecords } from '../../../src/domain/records';
 import { setShoppingCheck } from '../../../src/domain/shopping/commands';
 import { listCheckedKeys } from '../../../src/domain/shopping/shoppingList';
 import { updateThread } from '../../../src/domain/stock/commands';

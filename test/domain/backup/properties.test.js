@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { mergeBackup, replaceWithBackup } from '../../../src/domain/backup/commands';
-import { EMPTY_RECORDS } from '../../../src/domain/draft';
+import { EMPTY_RECORDS } from '../../../src/domain/records';
 import { assertInvariants } from '../../support/invariants';
 import { createRandomCommand, createSequenceArbitrary } from '../../support/randomOperations';
 import { createBackup, Workspace } from '../../support/workspace';

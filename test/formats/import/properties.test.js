@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createRecords } from '../../../src/domain/draft';
+import { createRecords } from '../../../src/domain/records';
 import { MAX_TEXT_LENGTHS } from '../../../src/domain/inputLimits';
 import { InputError } from '../../../src/domain/parsing';
 import { isSkeinQuantity } from '../../../src/domain/quantity';

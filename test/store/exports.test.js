@@ -1,5 +1,5 @@
 import { replaceWithBackup } from '../../src/domain/backup/commands';
-import { exportBackup } from '../../src/store/exports';
+import { exportBackupJson } from '../../src/store/exports';
 import { FREE_ENTITLEMENT, LIFETIME_ENTITLEMENT, openTestStores } from '../support/testStores';
 import { createBackup, Workspace } from '../support/workspace';
 import { injectWriteFault } from '../support/writeFaults';
@@ -20,18 +20,18 @@ test('works on Free above the limits', async () => {
   workspace.addThreads(51);
   await stores.executeCommand(replaceWithBackup(createBackup(workspace.records)));
   await stores.acceptEntitlement(FREE_ENTITLEMENT);
-  await exportBackup(stores);
+  await exportBackupJson(stores);
   expect(getExportedJson().threads).toHaveLength(51);
 });
 
 test('works when the database cannot be written', async () => {
   injectWriteFault(stores.connection);
-  await exportBackup(stores);
+  await exportBackupJson(stores);
   expect(getExportedJson().formatVersion).toBe(1);
 });
 
 test('does not carry the entitlement', async () => {
-  await exportBackup(stores);
+  await exportBackupJson(stores);
   expect(Object.keys(getExportedJson())).toEqual([
     'formatVersion',
     'exportedAt',
@@ -43,12 +43,12 @@ test('does not carry the entitlement', async () => {
 });
 
 test('records the date of the export', async () => {
-  await exportBackup(stores);
+  await exportBackupJson(stores);
   expect(getLastBackupAt()).toBe(getExportedJson().exportedAt);
 });
 
 test('records no date if the file cannot be written', async () => {
   exportTextFile.mockRejectedValue(new Error('No space left on device'));
-  await expect(exportBackup(stores)).rejects.toThrow('No space left');
+  await expect(exportBackupJson(stores)).rejects.toThrow('No space left');
   expect(getLastBackupAt()).toBeNull();
 });
