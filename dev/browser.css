@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone detaches inactive tabs. In a browser they would still be painted and take keyboard focus. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -106,6 +106,11 @@ describe('suggestions', () => {
     });
   });
 
+  test('codes that start with the text follow in code order', () => {
+    const codes = suggestReferenceColors('DMC', '31').map((color) => color.code);
+    expect(codes.slice(1, 4)).toEqual(['310', '311', '312']);
+  });
+
   test('a name suggests its thread', () => {
     expect(suggestReferenceColors('dmc', 'snow white')).toMatchObject([{ code: 'B5200' }]);
   });

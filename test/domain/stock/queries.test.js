@@ -27,6 +27,8 @@ describe('text search', () => {
     ['part of a code in any case', 'UB', ['Dye Works Ruby']],
     ['a name', 'cocoa', ['Acme 1310']],
     ['a brand and a code', 'dmc 310', ['DMC 310']],
+    ['a brand and a code without a space', 'DMC310', ['DMC 310']],
+    ['any of several codes', '321, blanc,', ['DMC 321', 'DMC Blanc']],
     ['words in any order', ' 310   dmc ', ['DMC 310']],
     ['an exact code before a partial one', '310', ['DMC 310', 'Acme 1310']],
     ['another spelling of a code', 'dmc white', ['DMC Blanc']],
