@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { TapShield } from './src/components/TapShield';
+import { DoubleTapBlocker } from './src/components/DoubleTapBlocker';
 import { PaletteContext } from './src/context/PaletteContext';
 import { PromptProvider } from './src/context/PromptContext';
 import { StoresContext } from './src/context/StoresContext';
@@ -51,7 +51,7 @@ function LoadedApp(): ReactNode {
           <StackNavigator />
         </PromptProvider>
       </ErrorBoundary>
-      <TapShield />
+      <DoubleTapBlocker />
     </PaletteProvider>
   );
 }

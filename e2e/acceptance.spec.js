@@ -54,6 +54,9 @@ test('acceptance check 2: a duplicate code is refused, with an offer to open the
   await pressButton(page, 'Open existing thread');
   await expect(getGroup(page, 'Owned 2')).toBeVisible();
   await pressButton(page, 'Back');
+  await expect(getHeading(page, 'New thread')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard');
   await expectThreadLabels(getStockRows(page), ['Acme 310']);
 });
 

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { shieldPoint } from './TapShield';
+import { blockTapsAt } from './DoubleTapBlocker';
 
 /** While a returned promise is pending, further presses are ignored. */
 export type PressHandler = () => void | Promise<unknown>;
@@ -34,7 +34,7 @@ export function Touchable({
 
   function handlePress(event?: GestureResponderEvent): void {
     if (isPendingRef.current) return;
-    if (event && role === 'button' && !isRepeatable) shieldPoint(event.nativeEvent);
+    if (event && role === 'button' && !isRepeatable) blockTapsAt(event.nativeEvent);
     const result = onPress();
     if (!result) return;
     isPendingRef.current = true;

@@ -2,7 +2,7 @@ import { InputError } from './parsing';
 
 export const MAX_SKEINS = 9999;
 export const MAX_IMPORT_ROWS = 100_000;
-export const MAX_FILE_MEGABYTES = 64;
+const MAX_FILE_MEGABYTES = 64;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 /** Maximum lengths of text fields, in UTF-16 code units. */

@@ -19,10 +19,19 @@ export interface Form<Input> {
   readonly isDirty: boolean;
   readonly bindField: (name: keyof Input) => FieldBinding;
   readonly setTexts: (patch: Partial<FieldTexts<Input>>) => void;
-  readonly setError: (name: keyof Input, message: string) => void;
+  /** Shows `message` at `name` until that field, or one of `relatedNames`, changes. */
+  readonly setError: (name: keyof Input, message: string, relatedNames?: (keyof Input)[]) => void;
   /** Returns the parsed input, or null after showing each invalid field's error. */
   readonly parseInput: () => Input | null;
   readonly resetTexts: (texts: FieldTexts<Input>) => void;
+}
+
+interface FieldError<Input> {
+  readonly name: keyof Input;
+  readonly message: string;
+  /** The form's texts when the error arose. */
+  readonly texts: FieldTexts<Input>;
+  readonly relatedNames?: (keyof Input)[];
 }
 
 /** `getAutofill` supplies the text of fields that the user has not changed. */
@@ -34,12 +43,14 @@ export function useForm<Input>(
   type PartialTexts = Partial<Record<keyof Input, string>>;
   const [initialTexts, setInitialTexts] = useState(defaultTexts);
   const [edits, setEdits] = useState<PartialTexts>({});
-  // An error is shown only while its field still holds the text that caused it.
-  const [errors, setErrors] = useState<{ name: keyof Input; text: string; message: string }[]>([]);
+  const [errors, setErrors] = useState<FieldError<Input>[]>([]);
 
   const fieldNames = Object.keys(parsers) as (keyof Input)[];
   const texts = { ...initialTexts, ...getAutofill?.({ ...initialTexts, ...edits }), ...edits };
   const setTexts = (patch: PartialTexts): void => setEdits((current) => ({ ...current, ...patch }));
+
+  const isCurrentError = (error: FieldError<Input>): boolean =>
+    [error.name, ...(error.relatedNames ?? [])].every((name) => error.texts[name] === texts[name]);
 
   return {
     texts,
@@ -49,12 +60,12 @@ export function useForm<Input>(
 
     bindField: (name) => ({
       value: texts[name],
-      error: errors.find((error) => error.name === name && error.text === texts[name])?.message,
+      error: errors.find((error) => error.name === name && isCurrentError(error))?.message,
       isFirstError: errors[0]?.name === name,
       onChangeText: (text) => setTexts({ [name]: text } as PartialTexts),
     }),
 
-    setError: (name, message) => setErrors([{ name, text: texts[name], message }]),
+    setError: (name, message, relatedNames) => setErrors([{ name, message, texts, relatedNames }]),
 
     parseInput: () => {
       const input: Partial<Input> = {};
@@ -62,7 +73,7 @@ export function useForm<Input>(
       for (const name of fieldNames) {
         const parsed = parsers[name](texts[name]);
         if (parsed.ok) input[name] = parsed.value;
-        else nextErrors.push({ name, text: texts[name], message: parsed.message });
+        else nextErrors.push({ name, message: parsed.message, texts });
       }
       setErrors(nextErrors);
       return nextErrors.length === 0 ? (input as Input) : null;

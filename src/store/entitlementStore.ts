@@ -8,12 +8,14 @@ import {
   type EntitlementCache,
   type TierStatus,
 } from '../domain/entitlement';
-import type { Billing, PurchaseResult } from '../services/billing';
+import { BillingError, type Billing, type PurchaseResult } from '../services/billing';
 import type { EnqueueWrite } from './writeQueue';
 
 export interface EntitlementState {
   readonly tierStatus: TierStatus;
   readonly cache: EntitlementCache | null;
+  /** The store's message, if it refused the last refresh. */
+  readonly refusalMessage: string | null;
   /** Uses the cache until the store answers. Never rejects. */
   refreshEntitlement(): Promise<void>;
   /** Applies an entitlement that the store has just reported. */
@@ -45,17 +47,22 @@ export function createEntitlementStore(
       await enqueueWrite((connection) => writeEntitlementCache(connection, cache)).catch(
         () => undefined,
       );
-      set({ cache, tierStatus: isPro ? 'pro' : 'free' });
+      set({ cache, refusalMessage: null, tierStatus: isPro ? 'pro' : 'free' });
     }
 
     return {
       tierStatus: getCachedTierStatus(initialCache, Date.now()),
       cache: initialCache,
+      refusalMessage: null,
 
       async refreshEntitlement() {
         const sequenceNumber = issueSequenceNumber();
         set({ tierStatus: getCachedTierStatus(get().cache, Date.now()) });
-        const entitlement = await billing.getEntitlement().catch(() => null);
+        const entitlement = await billing.getEntitlement().catch((error: unknown) => {
+          const isRefusal = error instanceof BillingError && error.reason === 'refused';
+          set({ refusalMessage: isRefusal ? error.message : null });
+          return null;
+        });
         if (entitlement) await applyEntitlement(entitlement, sequenceNumber);
       },
 

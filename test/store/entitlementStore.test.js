@@ -128,6 +128,12 @@ describe('with Pro in the cache since yesterday', () => {
     },
   );
 
+  test('a refused refresh keeps the message of the store', async () => {
+    setStoreMode('refuse');
+    await getActions().refreshEntitlement();
+    expect(getActions().refusalMessage).toBe('The store declined the request.');
+  });
+
   test('a failed restore reports its error and does not write it', async () => {
     setStoreMode('unreachable');
     await expect(getActions().restorePurchases()).rejects.toMatchObject({ reason: 'unreachable' });

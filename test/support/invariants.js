@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { convertHexToLab } from '../../src/domain/color/lab';
+import { getShoppingList } from '../../src/domain/shopping/shoppingList';
 import { createThreadKey } from '../../src/domain/threadKey';
 
 function assertHolds(condition, invariant, record) {
@@ -79,6 +80,11 @@ export function assertInvariants(records) {
     assertRequirementInvariants(requirement, project, threadsByKey.get(requirement.key));
   }
   const shortfalls = computeShortfalls(records);
+  const listedShortfalls = getShoppingList(records).rows.map((row) => [
+    row.requirement.key,
+    row.skeins,
+  ]);
+  assert.deepEqual(new Map(listedShortfalls), shortfalls);
   for (const check of records.shoppingChecks.values()) {
     assertHolds(shortfalls.has(check.key), 'a check has a shopping row', check);
   }

@@ -35,6 +35,7 @@ export function QuantityField(props: QuantityFieldProps): ReactNode {
         <IconButton
           label="A quarter skein more"
           icon="add"
+          isDisabled={!parsed.ok && props.value !== ''}
           isRepeatable
           onPress={() => addSkeins(SKEIN_STEP)}
         />

@@ -66,17 +66,10 @@ export function Screen({
   );
 }
 
-/** A fixed area between the top bar and a list. */
-export function Toolbar({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.toolbar}>{children}</View>;
-}
-
 const useStyles = defineStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   body: { flex: 1 },
   content: { ...CENTERED_COLUMN, flex: 1 },
-  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   footer: { borderTopWidth: 1, borderTopColor: palette.rule, backgroundColor: palette.card },
   footerContent: {
     ...CENTERED_COLUMN,

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { RevealFieldContext } from '../layout/FieldScrollView';
 import { Row } from '../layout/Flex';
-import { TapShield } from '../TapShield';
+import { DoubleTapBlocker } from '../DoubleTapBlocker';
 import { useSheetMotion } from './useSheetMotion';
 
 interface SheetProps {
@@ -88,7 +88,7 @@ export function Sheet({
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
-        <TapShield />
+        <DoubleTapBlocker />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -14,7 +14,7 @@ import { Bobbin } from '../color/Bobbin';
 import { EmptyState } from '../EmptyState';
 import { TrailingFigure } from '../Figures';
 import { SearchField } from '../form/SearchField';
-import { Toolbar } from '../layout/Screen';
+import { Toolbar } from '../layout/Toolbar';
 import { VirtualList } from '../layout/VirtualList';
 import { ListRow } from '../ListRow';
 import { Sheet } from './Sheet';

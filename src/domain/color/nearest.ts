@@ -58,13 +58,13 @@ export function createColorIndex<Item extends Keyed>(
   return entries.sort((x, y) => x.l - y.l);
 }
 
-/** Returns the position of the first entry whose lightness is at least `lightness`. */
-function findLightnessPosition<Item>(index: ColorIndex<Item>, lightness: number): number {
+/** Returns the index of the first entry whose lightness is at least `lightness`. */
+function findLightnessIndex<Item>(entries: ColorIndex<Item>, lightness: number): number {
   let low = 0;
-  let high = index.length;
+  let high = entries.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((index[middle]?.l ?? Infinity) < lightness) low = middle + 1;
+    if ((entries[middle]?.l ?? Infinity) < lightness) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -74,12 +74,12 @@ function insertMatch<Item extends Keyed>(
   matches: ColorMatch<Item>[],
   match: ColorMatch<Item>,
 ): void {
-  const position = matches.findIndex(
+  const index = matches.findIndex(
     (other) =>
       match.distance < other.distance ||
       (match.distance === other.distance && match.item.key < other.item.key),
   );
-  matches.splice(position === -1 ? matches.length : position, 0, match);
+  matches.splice(index === -1 ? matches.length : index, 0, match);
 }
 
 /**
@@ -88,7 +88,7 @@ function insertMatch<Item extends Keyed>(
  * cheap lower bound cannot exclude the entry.
  */
 export function findNearest<Item extends Keyed>(
-  index: ColorIndex<Item>,
+  entries: ColorIndex<Item>,
   target: Lab,
   { limit, maxDistance = Infinity, isEligible }: NearestOptions<Item>,
 ): ColorMatch<Item>[] {
@@ -98,17 +98,17 @@ export function findNearest<Item extends Keyed>(
   const maxLightnessScale = Math.max(getLightnessScale(l / 2), getLightnessScale((l + 100) / 2));
   const matches: ColorMatch<Item>[] = [];
   let cutoff = maxDistance;
-  let lighterPosition = findLightnessPosition(index, l);
-  let darkerPosition = lighterPosition - 1;
+  let lighterIndex = findLightnessIndex(entries, l);
+  let darkerIndex = lighterIndex - 1;
 
   for (;;) {
-    const darker = darkerPosition >= 0 ? index[darkerPosition] : undefined;
-    const lighter = index[lighterPosition];
+    const darker = darkerIndex >= 0 ? entries[darkerIndex] : undefined;
+    const lighter = entries[lighterIndex];
     const isDarkerNext = darker && (!lighter || l - darker.l < lighter.l - l);
     const entry = isDarkerNext ? darker : lighter;
     if (!entry) return matches;
-    if (isDarkerNext) darkerPosition -= 1;
-    else lighterPosition += 1;
+    if (isDarkerNext) darkerIndex -= 1;
+    else lighterIndex += 1;
 
     const lightnessBound = (entry.l - l) / maxLightnessScale;
     const squaredBudget = cutoff * cutoff - lightnessBound * lightnessBound + ROUNDING_TOLERANCE;

@@ -40,9 +40,9 @@ const MIN_CONFLICT_DISTANCE = 10;
 
 function findColorConflict(
   inputHex: string | undefined,
-  { storedHex, reference }: ResolvedThread,
+  { thread, reference }: ResolvedThread,
 ): ImportEntry['colorConflict'] {
-  if (storedHex || !inputHex || !reference || inputHex === reference.hex) return null;
+  if (thread || !inputHex || !reference || inputHex === reference.hex) return null;
   const distance = deltaE00(convertHexToLab(inputHex), getStoredLab(reference));
   return distance >= MIN_CONFLICT_DISTANCE ? { inputHex, referenceHex: reference.hex } : null;
 }
@@ -77,7 +77,7 @@ function createEntry(
   const inputHex = rows.find((row) => row.hex !== null)?.hex ?? undefined;
   // A pattern prefers the reference color, so that one stash is compared on one scale.
   const defaultHex = isStock
-    ? (storedHex ?? inputHex ?? reference?.hex)
+    ? (inputHex ?? storedHex ?? reference?.hex)
     : (storedHex ?? reference?.hex ?? inputHex);
   return {
     ...identity,

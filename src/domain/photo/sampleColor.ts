@@ -13,7 +13,7 @@ interface SrgbPixel {
 }
 
 /** The edge length of the averaged window, in pixels. */
-export const SAMPLE_WINDOW_SIZE = 5;
+const SAMPLE_WINDOW_SIZE = 5;
 const WINDOW_RADIUS = (SAMPLE_WINDOW_SIZE - 1) / 2;
 
 function readPixel(image: PixelImage, column: number, row: number): SrgbPixel {

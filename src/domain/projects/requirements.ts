@@ -12,12 +12,13 @@ export function addRequirement(projectId: string, input: RequirementInput): Comm
   return (draft) => {
     requireRecord(draft.records.projects, projectId);
     assertPositiveSkeins(input.neededSkeins);
-    const { identity } = resolveThread(draft.records, input.brand, input.code);
+    const { identity, thread } = resolveThread(draft.records, input.brand, input.code);
     const existing = listKeyRequirements(draft.records, identity.key).find(
       (requirement) => requirement.projectId === projectId,
     );
     if (existing) {
       draft.patchRequirement(existing, {
+        hex: thread?.hex ?? input.hex,
         neededSkeins: existing.neededSkeins + input.neededSkeins,
       });
       return existing.id;

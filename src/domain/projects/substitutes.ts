@@ -10,7 +10,7 @@ import { formatThreadLabel } from '../threadKey';
 import { addRequirement } from './requirements';
 import { reserveSkeins } from './reservations';
 
-export const MAX_SUBSTITUTE_DISTANCE = 5;
+const MAX_SUBSTITUTE_DISTANCE = 5;
 
 export interface Substitute extends ColorMatch<Thread> {
   readonly spareSkeins: number;

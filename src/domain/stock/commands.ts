@@ -102,7 +102,12 @@ function resolveEditedIdentity(
   const resolved = resolveThread(draft.records, input.brand, input.code);
   if (!resolved.thread) return { identity: resolved.identity, isRename: true };
   if (resolved.thread.id !== thread.id) refuseDuplicate(resolved.thread);
-  return { identity: createIdentity(input.brand, input.code), isRename: false };
+  // Letter case may change. Another spelling may not, because backups are merged by key.
+  const typedIdentity = createIdentity(input.brand, input.code);
+  return {
+    identity: typedIdentity.key === thread.key ? typedIdentity : resolved.identity,
+    isRename: false,
+  };
 }
 
 export function updateThread(

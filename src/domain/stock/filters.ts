@@ -20,7 +20,7 @@ export const NO_FILTERS: StockFilters = {
 
 const LOW_STOCK_SKEINS = 0.5;
 
-export function isRunningLow(records: Records, thread: Thread): boolean {
+function isRunningLow(records: Records, thread: Thread): boolean {
   return getAvailableSkeins(records, thread.key) <= LOW_STOCK_SKEINS;
 }
 

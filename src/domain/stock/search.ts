@@ -18,7 +18,7 @@ export interface SearchResult {
   readonly threads: readonly Thread[];
   /** Set for a color search, whose threads are sorted by ΔE00 from it. */
   readonly targetHex?: string;
-  /** Set for a text search that, read as a brand and code, names no stored thread. */
+  /** Set for a text search that is not the exact code of any stored thread. */
   readonly missingThread?: ResolvedThread;
 }
 
@@ -76,7 +76,7 @@ function searchByText(records: Records, threads: readonly Thread[], query: strin
   }
   return {
     threads: exactMatches.concat(otherMatches),
-    missingThread: resolved.thread ? undefined : resolved,
+    missingThread: resolved.thread || exactMatches.length > 0 ? undefined : resolved,
   };
 }
 

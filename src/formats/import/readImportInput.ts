@@ -1,6 +1,7 @@
 import { assertFileSize } from '../../domain/inputLimits';
 import { InputError } from '../../domain/parsing';
 import { decodeUtf8 } from '../decodeUtf8';
+import { skipUnownedRows } from './checklist';
 import { assertSupportedFile } from './fileTypes';
 import type { ImportInput, ImportSource, ReadOptions } from './importSource';
 import { readList } from './list/readList';
@@ -11,11 +12,13 @@ import { readTable } from './table/readTable';
 
 const XML_START_PATTERN = /^\s*<(\?xml|!--|!doctype|chart|html)/i;
 
-function readText(text: string, options: ReadOptions): Promise<ImportSource> {
+async function readText(text: string, options: ReadOptions): Promise<ImportSource> {
   if (XML_START_PATTERN.test(text)) return readOxs(text, options);
   const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
   const table = detectTable(normalizedText, options);
-  return table ? readTable(table, options) : readList(normalizedText, options);
+  const source = await (table ? readTable(table, options) : readList(normalizedText, options));
+  if (options.purpose === 'pattern') return source;
+  return { ...source, rows: skipUnownedRows(source.rows, normalizedText) };
 }
 
 /**

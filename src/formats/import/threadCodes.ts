@@ -14,7 +14,7 @@ export function splitKnownBrand(label: string): { brand: string | undefined; cod
 }
 
 /** Tests whether any reference table has the code in `label`. */
-export function isReferenceCode(label: string): boolean {
+function isReferenceCode(label: string): boolean {
   const { code } = splitKnownBrand(label);
   return REFERENCE_TABLES.some(({ brand }) => findReferenceColor(brand, code) !== undefined);
 }

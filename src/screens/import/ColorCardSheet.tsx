@@ -10,7 +10,7 @@ import {
 import { Chip, ChipScroller } from '../../components/Chip';
 import { SearchField } from '../../components/form/SearchField';
 import { Row } from '../../components/layout/Flex';
-import { Toolbar } from '../../components/layout/Screen';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { LiveText } from '../../components/LiveText';
 import { Sheet } from '../../components/sheets/Sheet';

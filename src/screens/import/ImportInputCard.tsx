@@ -46,6 +46,7 @@ export function ImportInputCard({
       {file ? (
         <ListRow
           title={file.name}
+          subtitle={form.text.trim() === '' ? null : 'Used instead of the list you typed'}
           leading={<IconTile name="document-text-outline" />}
           trailing={
             <Button

@@ -33,7 +33,11 @@ export function ImportScreen({
   children,
 }: PropsWithChildren<ImportScreenProps>): ReactNode {
   const sections = createSections(plan, categories);
-  const canSave = !form.isReading && plan.entries.some((entry) => entry.hex !== null);
+  const canSave =
+    !form.isReading &&
+    !form.brandError &&
+    !form.error &&
+    plan.entries.some((entry) => entry.hex !== null);
   return (
     <Screen
       title={title}

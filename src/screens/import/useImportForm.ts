@@ -67,7 +67,8 @@ export function useImportForm(purpose: ImportPurpose): ImportForm {
     setColumnRoles,
     setText: (nextText) => {
       setText(nextText);
-      setColumnRoles(undefined);
+      // A new first line indicates another table. Any other edit keeps the chosen roles.
+      if (nextText.split('\n', 1)[0] !== text.split('\n', 1)[0]) setColumnRoles(undefined);
     },
     chooseFile: async () => {
       const pickedFile = await runTask({ failureText: FILE_FAILURE_MESSAGE }, () =>

@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/form/SearchField';
 import { Column, Row } from '../../components/layout/Flex';
-import { Toolbar } from '../../components/layout/Screen';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { ListHeader, VirtualList } from '../../components/layout/VirtualList';
 import { SubstituteSheet } from '../../components/sheets/SubstituteSheet';
 import { listRequirementRows, type RequirementRow } from '../../domain/projects/queries';

@@ -40,7 +40,7 @@ function FreeUsage(): ReactNode {
 
 export function TierCard(): ReactNode {
   const navigation = useNavigation();
-  const { tierStatus, cache } = useStore(useStores().entitlementStore);
+  const { tierStatus, cache, refusalMessage } = useStore(useStores().entitlementStore);
   const { restorePurchases, manageSubscription } = useStoreAccount();
   const isPro = tierStatus === 'pro';
   const openPaywall = (): void => navigation.navigate('Paywall', {});
@@ -56,6 +56,7 @@ export function TierCard(): ReactNode {
           text="Connect to confirm your purchase. Your records stay viewable and editable."
         />
       )}
+      {refusalMessage && <Notice text={`Your plan couldn’t be checked. ${refusalMessage}`} />}
       {isPro && cache && <AppText tone="muted">{describeEntitlement(cache)}</AppText>}
       {!isPro && <FreeUsage />}
       {!isPro && <Button label="Upgrade to Pro" onPress={openPaywall} />}

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QuantityField } from '../../components/form/QuantityField';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Toolbar } from '../../components/layout/Screen';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { VirtualList } from '../../components/layout/VirtualList';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/sheets/Sheet';

@@ -4,12 +4,13 @@ import { BrandChips } from '../../components/BrandChips';
 import { SearchField } from '../../components/form/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout/Flex';
-import { Toolbar } from '../../components/layout/Screen';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { ColorPickerSheet } from '../../components/sheets/ColorPickerSheet';
 import { normalizeHex } from '../../domain/color/hex';
 import type { Records } from '../../domain/records';
 import { useViewState } from '../../hooks/useStoreState';
-import { FamilyChips, SortFilterSheet, StockLevelChips } from './SortFilterSheet';
+import { FamilyChips, StockLevelChips } from './FilterChips';
+import { SortFilterSheet } from './SortFilterSheet';
 
 export function StockToolbar({ threads }: { readonly threads: Records['threads'] }): ReactNode {
   const [query, setQuery] = useViewState('stockQuery');

@@ -34,7 +34,7 @@ export function ThreadEditorScreen({ navigation, route }: ScreenProps<'ThreadEdi
       () => `${thread ? 'Updated' : 'Added'} ${formatThreadLabel(input)}`,
     );
     if (refusal?.kind === 'duplicateThread') {
-      form.setError('code', refusal.message);
+      form.setError('code', refusal.message, ['brand']);
       setDuplicateId(refusal.threadId);
     }
     return ok;
@@ -56,11 +56,6 @@ export function ThreadEditorScreen({ navigation, route }: ScreenProps<'ThreadEdi
     codeInputRef.current?.focus();
   }
 
-  function openDuplicate(threadId: string): void {
-    disableGuard();
-    navigation.replace('ThreadDetail', { threadId });
-  }
-
   async function deleteAndClose(): Promise<void> {
     if (thread && (await confirmDeletion([thread.id], formatThreadLabel(thread)))) returnToList();
   }
@@ -80,7 +75,11 @@ export function ThreadEditorScreen({ navigation, route }: ScreenProps<'ThreadEdi
         <ThreadFields
           form={form}
           codeInputRef={codeInputRef}
-          onOpenDuplicate={duplicateId ? () => openDuplicate(duplicateId) : undefined}
+          onOpenDuplicate={
+            duplicateId
+              ? () => navigation.push('ThreadDetail', { threadId: duplicateId })
+              : undefined
+          }
         />
         {thread && (
           <Button

@@ -9,6 +9,7 @@ export interface ThreadSelection {
   /** Null outside selection mode. */
   readonly selectedIds: ReadonlySet<string> | null;
   readonly toggleThread: (threadId: string) => void;
+  /** Enters selection mode, and adds `threads` to the selection. */
   readonly selectThreads: (threads: readonly Thread[]) => void;
   readonly stopSelecting: () => void;
 }
@@ -30,7 +31,10 @@ export function useThreadSelection(threads: Records['threads']): ThreadSelection
   return {
     selectedIds: ids && new Set(ids.filter((id) => threads.has(id))),
     toggleThread: (threadId) => setIds((current) => toggleMembership(current ?? [], threadId)),
-    selectThreads: (selectedThreads) => setIds(selectedThreads.map((thread) => thread.id)),
+    selectThreads: (selectedThreads) =>
+      setIds((current) => [
+        ...new Set([...(current ?? []), ...selectedThreads.map((thread) => thread.id)]),
+      ]),
     stopSelecting: () => setIds(null),
   };
 }

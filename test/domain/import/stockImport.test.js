@@ -65,9 +65,14 @@ describe('the color of a row', () => {
     expect(planEntries([row])).toMatchObject([{ hex: '#AA0000', colorConflict: null }]);
   });
 
-  test('is that of a stored requirement before that of the file', () => {
+  test('is that of the file before that of a requirement', () => {
     workspace.addRequirement({ brand: 'DMC', code: '321', hex: '#BB0000' });
-    expect(planEntries([row])).toMatchObject([{ hex: '#BB0000', colorConflict: null }]);
+    expect(planEntries([{ code: '321', hex: '#C03040' }])).toMatchObject([{ hex: '#C03040' }]);
+  });
+
+  test('is that of a requirement before the reference', () => {
+    workspace.addRequirement({ brand: 'DMC', code: '321', hex: '#BB0000' });
+    expect(planEntries([{ code: '321' }])).toMatchObject([{ hex: '#BB0000' }]);
   });
 
   test('is that of the file before the reference', () => {

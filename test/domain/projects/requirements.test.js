@@ -27,6 +27,13 @@ const listShortfalls = () => listRows().map((row) => row.shortfallSkeins);
 const listRequirements = () => listRows().map((row) => row.requirement);
 
 describe('adding a requirement', () => {
+  test('gives a raised row of an unowned thread the newly typed color', () => {
+    const input = { projectId, brand: 'Acme', code: 'Unowned' };
+    const id = workspace.addRequirement({ ...input, hex: '#111111' });
+    workspace.addRequirement({ ...input, hex: '#222222' });
+    expect(workspace.getRequirement(id).hex).toBe('#222222');
+  });
+
   test('links a typed code to the owned thread and takes its color', () => {
     workspace.addRequirement({ projectId, brand: ' ACME ', hex: '#FFFFFF' });
     expect(listRequirements()).toMatchObject([{ threadId, brand: 'Acme', hex: '#000000' }]);

@@ -211,3 +211,9 @@ describe('deleting threads', () => {
     expect(workspace.runCommand(deleteThreads([threadId]))).toEqual(['Sampler']);
   });
 });
+
+test('editing a code to another spelling keeps the stored key', () => {
+  const id = workspace.addThread({ brand: 'DMC', code: 'Blanc' });
+  workspace.runCommand(updateThread(id, createThreadInput({ brand: 'DMC', code: 'White' })));
+  expect(workspace.getThread(id).key).toBe('dmc|blanc');
+});

@@ -53,6 +53,10 @@ describe('text search', () => {
     expect(identity).toMatchObject({ brand: 'Dye Works', code: 'Sea Foam' });
   });
 
+  test('does not report a code as missing when another brand has it', () => {
+    expect(searchStock('1310').missingThread).toBeUndefined();
+  });
+
   test('does not report a thread as missing when a filter hides it', () => {
     expect(searchThreads(workspace.records, [], 'dmc 310').missingThread).toBeUndefined();
   });

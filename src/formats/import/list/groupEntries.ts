@@ -15,6 +15,8 @@ export interface ListEntry {
   problem: string | null;
 }
 
+const MAX_KEY_PREFIX_TOKENS = 2;
+
 export function isInReferenceName({ brand, code }: ListEntry, word: string): boolean {
   const name = findReferenceColor(brand, code)?.name ?? '';
   return name.toLowerCase().split(' ').includes(word.toLowerCase());
@@ -50,6 +52,14 @@ function isUnmarkedNumber(word: string, entry: ListEntry, endsFirstEntry: boolea
   return /^\d+$/.test(word) && (isSmallNumber(word) || endsFirstEntry);
 }
 
+/** In "4 2 DMC 321", the small numbers before the brand may be a symbol, strands or a count. */
+function rejectKeyPrefix(entries: readonly ListEntry[], tokenCount: number): void {
+  if (entries.length !== tokenCount || !entries.every(({ code }) => isSmallNumber(code))) return;
+  for (const entry of entries) {
+    entry.problem = `${quoteText(entry.code)} could be a symbol, a count or a code. Put a comma after a code, or an x after a count.`;
+  }
+}
+
 /** Groups the tokens of one segment by code. Also returns the brand in effect after them. */
 export function groupEntries(
   tokens: readonly Token[],
@@ -78,6 +88,7 @@ export function groupEntries(
       if (entry?.code && nextToken === undefined && entry.brand !== brand) {
         entry.problem = `Write the brand before the code, like “${brand} ${entry.code}”.`;
       }
+      if (nextToken && index <= MAX_KEY_PREFIX_TOKENS) rejectKeyPrefix(entries, index);
       entry = undefined;
       continue;
     }

@@ -10,13 +10,15 @@ import {
   shortenText,
 } from '../rows';
 import { processInSlices } from '../slices';
-import { isCodeLike } from '../threadCodes';
+import { isCertainCode, isCodeLike } from '../threadCodes';
 import { groupEntries } from './groupEntries';
 import { readListEntry } from './readListEntry';
 import { tokenizeLine } from './tokenizeLine';
 
 const LINES_PER_SLICE = 1000;
-const BULLET_PATTERN = /^([-*•–·☐☑✓✔]|\d{1,3}[.)])\s+/;
+const BULLET_PATTERN = /^(([-*•–·]|\d{1,3}[.)])\s+)?(([☐☑✓✔]|\[[ x]?\])\s+)?/i;
+/** Matches a marked whole number without a unit, as in "310: 1,250" and "310 (12)". */
+const UNITLESS_COUNT_PATTERN = /\b(\w+) ?[:=(] ?(\d{1,2}[,.]\d{3}|\d+)(?= ?(\)|[,;] |$))/gm;
 const INVISIBLE_PATTERN = /[\u200B-\u200F\u2060]/g;
 /** Matches a comment, a total, or a line that describes the pattern, such as "Aida, 14 count". */
 const NOTE_PATTERN =
@@ -47,9 +49,21 @@ function removeBrandColons(line: string): string {
   );
 }
 
+/** If any count in a pattern's list is too large for skeins, labels all of them as stitches. */
+function addStitchUnits(text: string): string {
+  const hasLargeCount = [...text.matchAll(UNITLESS_COUNT_PATTERN)].some(
+    ([, code = '', count = '']) => isCertainCode(code) && count.length >= 3,
+  );
+  if (!hasLargeCount) return text;
+  return text.replace(UNITLESS_COUNT_PATTERN, (entry, code: string) =>
+    isCodeLike(code) ? `${entry} stitches` : entry,
+  );
+}
+
 /** Reads codes that are separated by commas, semicolons, spaces or lines. */
 export async function readList(text: string, options: ReadOptions): Promise<ImportSource> {
-  const lines = text.replace(INVISIBLE_PATTERN, '').split('\n');
+  const listText = options.purpose === 'pattern' ? addStitchUnits(text) : text;
+  const lines = listText.replace(INVISIBLE_PATTERN, '').split('\n');
   const rows: ImportRow[] = [];
   const headingLines: string[] = [];
   let brand = options.defaultBrand;

@@ -73,6 +73,9 @@ function findProblem(entry: ListEntry): string | null {
   }
   if (entry.problem !== null) return entry.problem;
   if (strayNumber) return `${quoteText(strayNumber)} is not a code, or a count like x2.`;
+  if (nameWords.some((word) => /^skeins?$/i.test(word))) {
+    return 'Write the count in digits, like x2 or x0.5.';
+  }
   if (/^\d+-\d+$/.test(code) && findKnownBrand(brand)) {
     return 'This could be a range or a count. List each code, or write a count like x2.';
   }
@@ -99,7 +102,8 @@ export function readListEntry(entry: ListEntry, context: EntryContext): ImportRo
   // Hand dyers, whose brands are not in the known list, use words as codes.
   if (code === '') return [createThreadRow(origin, { brand, code: words, ...amount.value })];
   if (context.isAlone || words === '') {
-    return [createThreadRow(origin, { brand, code, name: words, ...amount.value })];
+    const name = parseOwnership(words) === null ? words : null;
+    return [createThreadRow(origin, { brand, code, name, ...amount.value })];
   }
   return [
     createThreadRow(origin, { brand, code, ...amount.value }),

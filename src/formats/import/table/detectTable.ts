@@ -31,6 +31,7 @@ type Splitter = (text: string) => TableRecord[];
 const SAMPLE_LENGTH = 8 * 1024;
 const SAMPLE_RECORD_COUNT = 100;
 const MAX_COLUMN_COUNT = 100;
+const MIN_UNMARKED_COUNT_ROWS = 3;
 /** Excel's delimiter declaration. Detection finds the delimiter without it. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=.*/i;
 const DESCRIPTIVE_ROLES: readonly ColumnRole[] = ['name', 'hex', 'red'];
@@ -150,8 +151,10 @@ export function detectTable(text: string, options: ReadOptions): Table | null {
 
   const splitter = [...COLUMN_SPLITTERS, splitKeyLines, splitWords].find((split) => {
     const table = createHeaderlessTable(sampleText, split, options);
-    // "310 2" is two codes, whereas "310 4000" is a code and its stitches.
-    if (split === splitWords && table.roles.join() !== 'code,stitches') return false;
+    // "310 2" is two codes unless many lines have that form. "310 4000" is a code and its stitches.
+    if (split === splitWords && table.roles.join() !== 'code,stitches') {
+      return table.roles.join() === 'code,skeins' && isTabular(table, MIN_UNMARKED_COUNT_ROWS);
+    }
     return isTabular(table, split === splitTabs ? 1 : 2);
   });
   return splitter ? createHeaderlessTable(tableText, splitter, options) : null;

@@ -26,7 +26,7 @@ const TITLE_PATTERNS: readonly (readonly [Meaning, RegExp])[] = [
   ['brand', /^(floss|thread)?(brand|manufacturer|maker)(name)?$|^(marke|marque|marca)$/],
   ['owned', /^(skeins|quantity|qty)?(owned|own|i?have|onhand|instock|stock|inventory)(skeins)?$/],
   ['needed', /^(skeins|quantity|qty)?(needed|need|required)(skeins)?$/],
-  ['skeins', /^(numberof|noof|#of|#|total|est)?skeins?(count)?$/],
+  ['skeins', /^(numberof|noof|#of|#|total|est|full|whole)?skeins?(count)?$/],
   ['skeins', /^(quantity|qty|amount|bobbins|howmany|anzahl|menge|quantite|cantidad)$/],
   ['stitches', /^(numberof|noof|#of|#|total|full)?(stitch(es)?|sts|crosses)(count)?$/],
   ['count', /^count$/],

@@ -1,0 +1,13 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../theme/metrics';
+
+/** A fixed area above a list. */
+export function Toolbar({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.toolbar}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});
