@@ -28,11 +28,12 @@ export const getColorFamily = memoizeByIdentity((color: StoredColor): ColorFamil
   if (isWarm) {
     if (hue >= 50) return lightness < 72 ? 'green' : 'yellow';
     if (hue >= 37) return lightness < 60 || (chroma < 25 && lightness < 88) ? 'brown' : 'yellow';
+    if (hue < 21 && lightness > 80) return 'pink';
     return chroma > 55 || (lightness > 62 && chroma > 32) ? 'orange' : 'brown';
   }
   if (hue >= 62 && hue < 176) return 'green';
   if (hue >= 176 && hue < 240) return 'blue';
-  if (hue >= 240 && hue < 322) return 'purple';
+  if (hue >= 240 && hue < (chroma < 40 ? 330 : 322)) return 'purple';
   if (chroma < 20 && lightness < 58) return hue < 12 ? 'brown' : 'purple';
   const isMagenta = hue >= 322 && hue < 345;
   return lightness > (isMagenta ? 42 : 56) ? 'pink' : 'red';
