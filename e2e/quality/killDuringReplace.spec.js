@@ -48,6 +48,14 @@ async function exportRecords(page) {
   return new Map([...threads, ...projects, ...requirements].map((record) => [record.id, record]));
 }
 
+/** Queues a write and waits for it. Writes are sequential, so those from launch have then ended. */
+async function waitForQueuedWrites(page) {
+  await openTab(page, 'Settings');
+  const paletteOption = page.getByRole('radio', { name: 'Fern' });
+  await paletteOption.click();
+  await expect(paletteOption).toBeChecked();
+}
+
 test('a browser killed during Replace reopens with all old or all new records', async ({
   baseURL,
   launchOptions,
@@ -67,6 +75,7 @@ test('a browser killed during Replace reopens with all old or all new records', 
   // An uninterrupted Replace, in a copy of the profile, counts the transaction's file writes.
   await cp(profileDirectory, referenceDirectory, { recursive: true });
   browser = await launchKillableBrowser(referenceDirectory, options);
+  await waitForQueuedWrites(browser.page);
   const writeCount = await browser.countWrites(() => restoreBackup(browser.page, newBackup));
   const newRecords = await exportRecords(browser.page);
   await browser.close();
@@ -84,15 +93,18 @@ test('a browser killed during Replace reopens with all old or all new records', 
   );
 
   browser = await launchKillableBrowser(profileDirectory, options);
-  for (const writeNumber of [...writeNumbers, writeCount]) {
+  for (const writeNumber of writeNumbers) {
     await chooseBackup(browser.page, newBackup);
     await browser.killAfterWrite(writeNumber, () => pressButton(browser.page, 'Replace'));
 
     browser = await launchKillableBrowser(profileDirectory, options);
     const outcome = classifyRecords(await exportRecords(browser.page));
-    expect(outcome, `killed after write ${writeNumber} of ${writeCount}`).toBe(
-      writeNumber < writeCount ? 'old' : 'new',
-    );
+    expect(outcome, `killed after write ${writeNumber} of ${writeCount}`).toBe('old');
   }
+
+  await restoreBackup(browser.page, newBackup);
+  await browser.killProcesses();
+  browser = await launchKillableBrowser(profileDirectory, options);
+  expect(classifyRecords(await exportRecords(browser.page)), 'killed after the commit').toBe('new');
   await browser.close();
 });

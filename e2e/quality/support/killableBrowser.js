@@ -21,13 +21,24 @@ function instrumentWrites({ limit, message }) {
 /** Opens the app, on Pro, in a browser of its own that stores its profile in `profileDirectory`. */
 async function launchKillableBrowser(profileDirectory, options) {
   const context = await chromium.launchPersistentContext(profileDirectory, options);
+  context.setDefaultTimeout(60_000);
   const [page] = context.pages();
   await openApp(page, { pro: 1 });
   const [sqliteWorker] = page.workers();
   const browserSession = await context.browser().newBrowserCDPSession();
 
+  async function killProcesses() {
+    const { processInfo } = await browserSession.send('SystemInfo.getProcessInfo');
+    const browserProcessId = processInfo.find(({ type }) => type === 'browser').id;
+    const closeEvent = context.waitForEvent('close');
+    // Playwright starts each browser as the leader of a new process group.
+    process.kill(-browserProcessId, 'SIGKILL');
+    await closeEvent;
+  }
+
   return {
     page,
+    killProcesses,
     close: () => context.close(),
 
     /** Returns the number of file writes that SQLite makes during `action`. */
@@ -47,12 +58,7 @@ async function launchKillableBrowser(profileDirectory, options) {
         page.waitForEvent('console', (message) => message.text() === SUSPENSION_MESSAGE),
         action(),
       ]);
-      const { processInfo } = await browserSession.send('SystemInfo.getProcessInfo');
-      const browserProcessId = processInfo.find(({ type }) => type === 'browser').id;
-      const closeEvent = context.waitForEvent('close');
-      // Playwright starts each browser as the leader of a new process group.
-      process.kill(-browserProcessId, 'SIGKILL');
-      await closeEvent;
+      await killProcesses();
     },
   };
 }
