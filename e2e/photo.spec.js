@@ -109,6 +109,19 @@ test('a sampled color is saved as a thread, which then matches it', async ({ pag
   await expect(getNearestOwnedRows(page)).toHaveAccessibleName(/^DMC 309, .*ΔE00 0\.00/);
 });
 
+test('Save and add another does not carry the sampled color to the next thread', async ({
+  page,
+}) => {
+  await choosePng(page, ROSE_IMAGE);
+  await tapPhoto(page, 0.5, 0.5);
+  await pressButton(page, 'Save as thread');
+  await getField(page, 'Code').fill('309');
+  await pressButton(page, 'Save and add another');
+  await expect(getField(page, 'Code')).toHaveValue('');
+  await getField(page, 'Code').fill('310');
+  await expect(getField(page, 'Hex color')).toHaveValue('#000000');
+});
+
 test('a fully transparent spot asks for another', async ({ page }) => {
   await choosePng(page, createSplitImage(40, 40, ROSE_PIXEL, TRANSPARENT_PIXEL));
   await tapPhoto(page, 0.9, 0.5);

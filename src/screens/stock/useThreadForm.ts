@@ -49,12 +49,10 @@ export function useThreadForm(
     ? findReferenceColor(thread.brand, thread.code)
     : EMPTY_THREAD_TEXTS;
 
-  return useForm(THREAD_FIELDS, initialTexts, ({ brand, code }) => {
-    const { storedHex, reference } = resolveThread(records, brand, code);
+  return useForm(THREAD_FIELDS, initialTexts, (texts) => {
+    const { storedHex, reference } = resolveThread(records, texts.brand, texts.code);
     const chooseText = (field: 'name' | 'hex', suggestion: string | undefined): string =>
-      suggestion && initialTexts[field] === autofilledTexts?.[field]
-        ? suggestion
-        : initialTexts[field];
+      suggestion && texts[field] === autofilledTexts?.[field] ? suggestion : texts[field];
     return {
       name: chooseText('name', reference?.name),
       hex: chooseText('hex', storedHex ?? reference?.hex),
