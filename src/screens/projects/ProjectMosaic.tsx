@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ColorStripes } from '../../components/color/ColorStripes';
 import { Icon } from '../../components/Icon';
@@ -52,6 +52,8 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
     backgroundColor: palette.fill,
   },
   row: { flex: 1, alignSelf: 'stretch' },
