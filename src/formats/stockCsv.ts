@@ -8,7 +8,7 @@ import { escapeFormula } from './formulaEscape';
 /** Excel reads a CSV file as UTF-8 only if it starts with a BOM. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_ENDING = '\r\n';
-const COLUMN_NAMES = ['brand', 'code', 'name', 'hex', 'owned', 'reserved', 'available'];
+export const STOCK_CSV_COLUMNS = ['brand', 'code', 'name', 'hex', 'owned', 'reserved', 'available'];
 
 export function writeStockCsv(records: Records): string {
   const rows = listThreadsByCode(records.threads).map((thread) => [
@@ -20,5 +20,7 @@ export function writeStockCsv(records: Records): string {
     getReservedSkeins(records, thread.key),
     getAvailableSkeins(records, thread.key),
   ]);
-  return BYTE_ORDER_MARK + unparse([COLUMN_NAMES, ...rows], { newline: LINE_ENDING }) + LINE_ENDING;
+  return (
+    BYTE_ORDER_MARK + unparse([STOCK_CSV_COLUMNS, ...rows], { newline: LINE_ENDING }) + LINE_ENDING
+  );
 }

@@ -9,6 +9,10 @@ export const PRODUCT_IDS: Readonly<Record<Plan, string>> = {
   lifetime: 'app.skeinery.pro.lifetime',
 };
 
+export function findPlan(productId: string | null): Plan | undefined {
+  return PLANS.find((plan) => PRODUCT_IDS[plan] === productId);
+}
+
 export interface Product {
   readonly id: string;
   readonly plan: Plan;

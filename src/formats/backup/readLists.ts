@@ -1,3 +1,4 @@
+import { indexBy } from '../../domain/collections';
 import { createStoredColor } from '../../domain/color/lab';
 import { formatSkeins } from '../../domain/quantity';
 import type {
@@ -106,8 +107,8 @@ export function readRequirements(
 ): Requirement[] {
   const assertUniqueId = createUniquenessCheck('requirements', 'id');
   const threadIds = new Set(threads.map((thread) => thread.id));
-  const threadsByKey = new Map(threads.map((thread) => [thread.key, thread]));
-  const projectsById = new Map(projects.map((project) => [project.id, project]));
+  const threadsByKey = indexBy(threads, (thread) => thread.key);
+  const projectsById = indexBy(projects, (project) => project.id);
   const reservedSkeinsByKey = new Map<string, number>();
 
   return items.map((item, index) => {

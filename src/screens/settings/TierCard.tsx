@@ -16,11 +16,11 @@ import { capitalizeText } from '../../domain/textFormat';
 import { formatCalendarDay } from '../../formats/dates';
 import { useStoreAccount } from '../../hooks/useStoreAccount';
 import { useRecords } from '../../hooks/useStoreState';
-import { PLANS, PRODUCT_IDS } from '../../services/billing';
+import { findPlan, PRODUCT_IDS } from '../../services/billing';
 import { SettingsRow } from './SettingsRow';
 
 function describeEntitlement({ productId, expiresAt }: Entitlement): string {
-  const plan = PLANS.find((candidate) => PRODUCT_IDS[candidate] === productId);
+  const plan = findPlan(productId);
   const planText = plan ? `${capitalizeText(plan)} plan` : 'Active';
   return expiresAt ? `${planText}, through ${formatCalendarDay(expiresAt)}` : planText;
 }

@@ -2,6 +2,7 @@ import { groupBy } from '../../../domain/collections';
 import type { ImportRow } from '../../../domain/import/importRow';
 import { findKnownBrand } from '../../../domain/reference/brands';
 import { unescapeFormula } from '../../formulaEscape';
+import { STOCK_CSV_COLUMNS } from '../../stockCsv';
 import type { ImportSource, ReadOptions, TableColumn } from '../importSource';
 import { findMostCommon, parseStrandCount, readHeading } from '../patternSettings';
 import {
@@ -29,7 +30,6 @@ interface Block {
 }
 
 const RECORDS_PER_SLICE = 1000;
-const STOCK_EXPORT_TITLES = ['brand', 'code', 'name', 'hex', 'owned', 'reserved', 'available'];
 const TOTAL_PATTERN =
   /^((grand |sub-?)?totals?|sum)( (skeins|stitches|colou?rs|threads))?[\s:\d.,]*$/i;
 
@@ -81,8 +81,8 @@ function findTableProblem(
 
 /** Tests whether a row under the export's header still has the exported form. */
 function isExportedRecord({ cells }: TableRecord): boolean {
-  const hex = cells[STOCK_EXPORT_TITLES.indexOf('hex')] ?? '';
-  return cells.length === STOCK_EXPORT_TITLES.length && hex.startsWith('#');
+  const hex = cells[STOCK_CSV_COLUMNS.indexOf('hex')] ?? '';
+  return cells.length === STOCK_CSV_COLUMNS.length && hex.startsWith('#');
 }
 
 /** Returns the brand of a row that holds nothing else. */
@@ -117,7 +117,7 @@ export async function readTable(table: Table, options: ReadOptions): Promise<Imp
   const blocks = listBlocks(columns);
   const tableProblem = findTableProblem(table, blocks, options);
   const commonStrandCount = findCommonStrandCount(table, columns);
-  const isStockExport = table.header?.join() === STOCK_EXPORT_TITLES.join();
+  const isStockExport = table.header?.join() === STOCK_CSV_COLUMNS.join();
   let sectionBrand = table.preamble.map(findSectionBrand).findLast(Boolean) ?? options.defaultBrand;
 
   function readRecord(record: TableRecord): ImportRow[] {
